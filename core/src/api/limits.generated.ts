@@ -1,0 +1,20 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+export const LIMITS = {
+  groupNameLength: 50,
+  groupDescriptionLength: 300,
+  displayNameLength: 30,
+  messageBodyLength: 4000,
+  attachmentCount: 10,
+  editWindowSeconds: 86400,
+  receiptBatchSize: 200,
+  searchQueryMinLength: 2,
+  searchQueryLength: 100,
+  meetingTitleLength: 100,
+  meetingPlaceLength: 200,
+  meetingNoteLength: 1000,
+  reportDetailLength: 1000,
+  photoLongSide: 2048,
+  photoBytes: 25000000,
+  videoBytes: 100000000,
+  videoSeconds: 180,
+} as const;
