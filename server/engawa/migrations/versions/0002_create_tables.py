@@ -1,0 +1,430 @@
+"""Create tables."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_subject", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "ui_language",
+            sa.Enum(
+                "ja",
+                "en",
+                "zh-Hans",
+                "zh-Hant",
+                "ko",
+                "es",
+                name="language",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "device_language",
+            sa.Enum(
+                "ja",
+                "en",
+                "zh-Hans",
+                "zh-Hant",
+                "ko",
+                "es",
+                name="language",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("notifications_enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("is_superuser", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
+    )
+    op.create_table(
+        "groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("creator_user_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("membership_revision", sa.BigInteger(), nullable=False),
+        sa.Column("member_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["creator_user_id"], ["users.id"], name=op.f("fk_groups_creator_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+    )
+    op.create_table(
+        "guests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_guests_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guests")),
+    )
+    op.create_index(op.f("ix_guests_group_id"), "guests", ["group_id"], unique=False)
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_invites_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("token", name=op.f("uq_invites_token")),
+    )
+    op.create_index(op.f("ix_invites_group_id"), "invites", ["group_id"], unique=False)
+    op.create_index(
+        "ix_invites_unrevoked",
+        "invites",
+        ["group_id"],
+        unique=True,
+        postgresql_where=sa.text("revoked_at IS NULL"),
+    )
+    op.create_table(
+        "meetings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("place", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_meetings_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meetings")),
+        sa.UniqueConstraint("group_id", name=op.f("uq_meetings_group_id")),
+    )
+    op.create_table(
+        "guest_devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guest_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["guest_id"], ["guests.id"], name=op.f("fk_guest_devices_guest_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guest_devices")),
+        sa.UniqueConstraint(
+            "key_hash", "group_id", name=op.f("uq_guest_devices_key_hash_group_id")
+        ),
+    )
+    op.create_index(op.f("ix_guest_devices_guest_id"), "guest_devices", ["guest_id"], unique=False)
+    op.create_table(
+        "profiles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("guest_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "principal_id",
+            sa.Uuid(),
+            sa.Computed(
+                "COALESCE(user_id, guest_id)",
+            ),
+            nullable=False,
+        ),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column("name_key", sa.Text(), nullable=True),
+        sa.Column("avatar_path", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("creator", "member", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "left",
+                "removed",
+                "banned",
+                name="profilestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("last_read_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_profiles_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["guest_id"], ["guests.id"], name=op.f("fk_profiles_guest_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_profiles_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_profiles")),
+        sa.UniqueConstraint("guest_id", name=op.f("uq_profiles_guest_id")),
+        sa.UniqueConstraint(
+            "principal_id", "group_id", name=op.f("uq_profiles_principal_id_group_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_profiles_group_id_name_key"),
+        "profiles",
+        ["group_id", "name_key"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_profiles_group_id_revision"), "profiles", ["group_id", "revision"], unique=False
+    )
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_profile_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_profile_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_profile_id"],
+            ["profiles.id"],
+            name=op.f("fk_blocks_blocked_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_profile_id"],
+            ["profiles.id"],
+            name=op.f("fk_blocks_blocker_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("blocker_profile_id", "blocked_profile_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(
+        op.f("ix_blocks_blocked_profile_id"), "blocks", ["blocked_profile_id"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_profile_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "deleted_by",
+            sa.Enum(
+                "sender", "creator", "operator", name="deletedby", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_messages_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_profile_id"],
+            ["profiles.id"],
+            name=op.f("fk_messages_sender_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("group_id", "sequence", name=op.f("uq_messages_group_id_sequence")),
+        sa.UniqueConstraint(
+            "sender_profile_id", "client_id", name=op.f("uq_messages_sender_profile_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_group_id_revision"), "messages", ["group_id", "revision"], unique=False
+    )
+    op.create_table(
+        "rsvps",
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "answer",
+            sa.Enum("going", "maybe", "no", name="rsvpanswer", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"], ["meetings.id"], name=op.f("fk_rsvps_meeting_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"], ["profiles.id"], name=op.f("fk_rsvps_profile_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("meeting_id", "profile_id", name=op.f("pk_rsvps")),
+    )
+    op.create_index(op.f("ix_rsvps_profile_id"), "rsvps", ["profile_id"], unique=False)
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("guest_id", sa.Uuid(), nullable=True),
+        sa.Column("guest_device_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "principal_id",
+            sa.Uuid(),
+            sa.Computed(
+                "COALESCE(user_id, guest_id)",
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["guest_device_id"],
+            ["guest_devices.id"],
+            name=op.f("fk_sessions_guest_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["guest_id"], ["guests.id"], name=op.f("fk_sessions_guest_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+        sa.UniqueConstraint("guest_device_id", name=op.f("uq_sessions_guest_device_id")),
+    )
+    op.create_index(op.f("ix_sessions_guest_id"), "sessions", ["guest_id"], unique=False)
+    op.create_index(op.f("ix_sessions_principal_id"), "sessions", ["principal_id"], unique=False)
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_profile_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("photo", "video", name="attachmentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "ready",
+                "converting",
+                "unavailable",
+                name="attachmentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("storage_path", sa.Text(), nullable=False),
+        sa.Column("thumbnail_path", sa.Text(), nullable=False),
+        sa.Column("width", sa.BigInteger(), nullable=False),
+        sa.Column("height", sa.BigInteger(), nullable=False),
+        sa.Column("duration_sec", sa.BigInteger(), nullable=True),
+        sa.Column("bytes", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_attachments_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_profile_id"],
+            ["profiles.id"],
+            name=op.f("fk_attachments_uploader_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+    op.create_index(
+        op.f("ix_attachments_uploader_profile_id"),
+        "attachments",
+        ["uploader_profile_id"],
+        unique=False,
+    )
+    op.create_table(
+        "reactions",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_reactions_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profiles.id"],
+            name=op.f("fk_reactions_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("message_id", "profile_id", "emoji", name=op.f("pk_reactions")),
+    )
+    op.create_index(op.f("ix_reactions_profile_id"), "reactions", ["profile_id"], unique=False)
+    op.create_table(
+        "read_receipts",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_read_receipts_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("message_id", "profile_id", name=op.f("pk_read_receipts")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("read_receipts")
+    op.drop_index(op.f("ix_reactions_profile_id"), table_name="reactions")
+    op.drop_table("reactions")
+    op.drop_index(op.f("ix_attachments_uploader_profile_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
+    op.drop_table("attachments")
+    op.drop_index(op.f("ix_sessions_principal_id"), table_name="sessions")
+    op.drop_index(op.f("ix_sessions_guest_id"), table_name="sessions")
+    op.drop_table("sessions")
+    op.drop_index(op.f("ix_rsvps_profile_id"), table_name="rsvps")
+    op.drop_table("rsvps")
+    op.drop_index(op.f("ix_messages_group_id_revision"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_blocks_blocked_profile_id"), table_name="blocks")
+    op.drop_table("blocks")
+    op.drop_index(op.f("ix_profiles_group_id_revision"), table_name="profiles")
+    op.drop_index(
+        op.f("ix_profiles_group_id_name_key"),
+        table_name="profiles",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_table("profiles")
+    op.drop_index(op.f("ix_guest_devices_guest_id"), table_name="guest_devices")
+    op.drop_table("guest_devices")
+    op.drop_table("meetings")
+    op.drop_index(
+        "ix_invites_unrevoked", table_name="invites", postgresql_where=sa.text("revoked_at IS NULL")
+    )
+    op.drop_index(op.f("ix_invites_group_id"), table_name="invites")
+    op.drop_table("invites")
+    op.drop_index(op.f("ix_guests_group_id"), table_name="guests")
+    op.drop_table("guests")
+    op.drop_table("groups")
+    op.drop_table("users")
