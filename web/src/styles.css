@@ -1,0 +1,99 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+@layer base {
+  :root {
+    --rise-distance: 8px;
+    --sheet-distance: 100%;
+  }
+
+  body {
+    @apply break-words bg-backgroundBase text-bodyLarge text-textPrimary antialiased;
+  }
+
+  bdi {
+    overflow-wrap: anywhere;
+  }
+
+  :lang(ko) {
+    word-break: keep-all;
+  }
+
+  :is(h1, h2, .text-center):lang(ja) {
+    word-break: auto-phrase;
+  }
+
+  :focus-visible {
+    @apply outline outline-2 outline-offset-2 outline-primaryForeground;
+  }
+
+  svg {
+    @apply shrink-0;
+  }
+
+  @media (prefers-reduced-motion: reduce) {
+    :root {
+      --rise-distance: 0;
+      --sheet-distance: 0;
+    }
+
+    [class*='animate-'] {
+      animation-duration: 100ms !important;
+      animation-iteration-count: 1 !important;
+    }
+
+    [class*='transition'],
+    dialog,
+    ::backdrop {
+      transition-duration: 100ms !important;
+    }
+  }
+}
+
+@layer components {
+  .pressable {
+    @apply cursor-pointer transition-opacity duration-100 ease-out active:opacity-70;
+    @apply disabled:pointer-events-none aria-disabled:cursor-default;
+  }
+
+  /* Extends the pointer target of a small control to 44 px without changing the layout. */
+  .touch-target {
+    @apply relative after:absolute after:left-1/2 after:top-1/2 after:size-full after:min-h-11 after:min-w-11;
+    @apply after:-translate-x-1/2 after:-translate-y-1/2;
+  }
+
+  .text-link {
+    @apply pressable rounded-sm text-primaryForeground underline underline-offset-2;
+  }
+
+  .dialog-transition,
+  .dialog-transition::backdrop {
+    opacity: 0;
+    transition: 180ms ease-out;
+    transition-property: opacity, transform, display, overlay;
+    transition-behavior: allow-discrete;
+  }
+
+  .dialog-transition {
+    transform: translateY(var(--dialog-distance, var(--rise-distance)));
+  }
+
+  .dialog-transition[open],
+  .dialog-transition[open]::backdrop {
+    opacity: 1;
+    transform: none;
+    transition-duration: 240ms;
+  }
+
+  @starting-style {
+    .dialog-transition[open] {
+      opacity: 0;
+      transform: translateY(var(--dialog-distance, var(--rise-distance)));
+    }
+
+    .dialog-transition[open]::backdrop {
+      opacity: 0;
+    }
+  }
+}

@@ -1,0 +1,3 @@
+export function getGroupPath(groupId: string): string {
+  return `/g/${groupId}`;
+}

@@ -1,0 +1,29 @@
+import { tailwindPreset } from '@engawa/core/theme/tailwindPreset';
+import type { Config } from 'tailwindcss';
+
+export default {
+  presets: [tailwindPreset],
+  content: ['./src/**/*.{ts,tsx}'],
+  future: { hoverOnlyWhenSupported: true },
+  theme: {
+    screens: { tablet: '720px', desktop: '1100px' },
+    extend: {
+      // `system-ui` is omitted: it takes Han glyphs from the system language instead of `lang`.
+      fontFamily: {
+        sans: ['-apple-system', 'BlinkMacSystemFont', 'Segoe UI', 'Inter', 'Roboto', 'sans-serif'],
+      },
+      maxWidth: { form: '420px' },
+      borderColor: { DEFAULT: 'var(--separatorLine)' },
+      keyframes: {
+        fade: { from: { opacity: '0' } },
+        rise: { from: { opacity: '0', transform: 'translateY(var(--rise-distance))' } },
+      },
+      animation: {
+        fade: 'fade 150ms ease-out',
+        'delayed-fade': 'fade 150ms ease-out 200ms backwards',
+        rise: 'rise 180ms ease-out',
+        pulse: 'pulse 900ms ease-out infinite',
+      },
+    },
+  },
+} satisfies Config;
