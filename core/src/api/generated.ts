@@ -1,0 +1,555 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
+      query: () => ({ url: `/groups` }),
+    }),
+    createGroup: build.mutation<CreateGroupApiResponse, CreateGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups`,
+        method: 'POST',
+        body: queryArg.groupCreate,
+      }),
+    }),
+    getGroup: build.query<GetGroupApiResponse, GetGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}`,
+      }),
+    }),
+    updateGroup: build.mutation<UpdateGroupApiResponse, UpdateGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}`,
+        method: 'PUT',
+        body: queryArg.groupUpdate,
+      }),
+    }),
+    deleteGroup: build.mutation<DeleteGroupApiResponse, DeleteGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    transferCreatorRole: build.mutation<TransferCreatorRoleApiResponse, TransferCreatorRoleApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/creator`,
+        method: 'PUT',
+        body: queryArg.creatorUpdate,
+      }),
+    }),
+    listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/changes`,
+        params: {
+          afterRevision: queryArg.afterRevision,
+        },
+      }),
+    }),
+    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members`,
+      }),
+    }),
+    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/profile`,
+        method: 'PUT',
+        body: queryArg.profileUpdate,
+      }),
+    }),
+    leaveGroup: build.mutation<LeaveGroupApiResponse, LeaveGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/profile`,
+        method: 'DELETE',
+      }),
+    }),
+    getInvite: build.query<GetInviteApiResponse, GetInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/invite`,
+      }),
+    }),
+    replaceInvite: build.mutation<ReplaceInviteApiResponse, ReplaceInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/invite`,
+        method: 'POST',
+      }),
+    }),
+    previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/invites/${encodeURIComponent(String(queryArg.token))}`,
+      }),
+    }),
+    getInviteMembership: build.query<GetInviteMembershipApiResponse, GetInviteMembershipApiArg>({
+      query: (queryArg) => ({
+        url: `/invites/${encodeURIComponent(String(queryArg.token))}/membership`,
+      }),
+    }),
+    acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/invites/${encodeURIComponent(String(queryArg.token))}/accept`,
+        method: 'POST',
+      }),
+    }),
+    joinAsGuest: build.mutation<JoinAsGuestApiResponse, JoinAsGuestApiArg>({
+      query: (queryArg) => ({
+        url: `/guests/join`,
+        method: 'POST',
+        body: queryArg.guestJoin,
+      }),
+    }),
+    createGuestSession: build.mutation<CreateGuestSessionApiResponse, CreateGuestSessionApiArg>({
+      query: (queryArg) => ({
+        url: `/guests/session`,
+        method: 'POST',
+        body: queryArg.guestSessionCreate,
+      }),
+    }),
+    listGuestGroups: build.mutation<ListGuestGroupsApiResponse, ListGuestGroupsApiArg>({
+      query: (queryArg) => ({
+        url: `/guests/groups`,
+        method: 'POST',
+        body: queryArg.deviceCredential,
+      }),
+    }),
+    getGuestMembership: build.mutation<GetGuestMembershipApiResponse, GetGuestMembershipApiArg>({
+      query: (queryArg) => ({
+        url: `/guests/membership`,
+        method: 'POST',
+        body: queryArg.guestMembershipLookup,
+      }),
+    }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/messages`,
+        params: {
+          beforeSequence: queryArg.beforeSequence,
+          afterSequence: queryArg.afterSequence,
+          aroundSequence: queryArg.aroundSequence,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listReceipts: build.query<ListReceiptsApiResponse, ListReceiptsApiArg>({
+      query: (queryArg) => ({
+        url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/receipts`,
+      }),
+    }),
+    listReadCounts: build.query<ListReadCountsApiResponse, ListReadCountsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/read-counts`,
+        params: {
+          firstSequence: queryArg.firstSequence,
+          lastSequence: queryArg.lastSequence,
+        },
+      }),
+    }),
+    updateReadCursor: build.mutation<UpdateReadCursorApiResponse, UpdateReadCursorApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/read-cursor`,
+        method: 'PUT',
+        body: queryArg.readCursorUpdate,
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as api };
+export type ListGroupsApiResponse = /** status 200 Successful Response */ GroupPage;
+export type ListGroupsApiArg = void;
+export type CreateGroupApiResponse = /** status 200 Successful Response */ GroupData;
+export type CreateGroupApiArg = {
+  groupCreate: GroupCreate;
+};
+export type GetGroupApiResponse = /** status 200 Successful Response */ GroupData;
+export type GetGroupApiArg = {
+  groupId: string;
+};
+export type UpdateGroupApiResponse = /** status 200 Successful Response */ GroupData;
+export type UpdateGroupApiArg = {
+  groupId: string;
+  groupUpdate: GroupUpdate;
+};
+export type DeleteGroupApiResponse = unknown;
+export type DeleteGroupApiArg = {
+  groupId: string;
+};
+export type TransferCreatorRoleApiResponse = unknown;
+export type TransferCreatorRoleApiArg = {
+  groupId: string;
+  creatorUpdate: CreatorUpdate;
+};
+export type ListChangesApiResponse = /** status 200 Successful Response */ GroupChanges;
+export type ListChangesApiArg = {
+  groupId: string;
+  afterRevision: number;
+};
+export type ListMembersApiResponse = /** status 200 Successful Response */ ProfilePage;
+export type ListMembersApiArg = {
+  groupId: string;
+};
+export type UpdateProfileApiResponse = /** status 200 Successful Response */ OwnProfileData;
+export type UpdateProfileApiArg = {
+  groupId: string;
+  profileUpdate: ProfileUpdate;
+};
+export type LeaveGroupApiResponse = unknown;
+export type LeaveGroupApiArg = {
+  groupId: string;
+};
+export type GetInviteApiResponse = /** status 200 Successful Response */ InviteData;
+export type GetInviteApiArg = {
+  groupId: string;
+};
+export type ReplaceInviteApiResponse = /** status 200 Successful Response */ InviteData;
+export type ReplaceInviteApiArg = {
+  groupId: string;
+};
+export type PreviewInviteApiResponse = /** status 200 Successful Response */ InvitePreview;
+export type PreviewInviteApiArg = {
+  token: string;
+};
+export type GetInviteMembershipApiResponse = /** status 200 Successful Response */ InviteMembership;
+export type GetInviteMembershipApiArg = {
+  token: string;
+};
+export type AcceptInviteApiResponse = /** status 200 Successful Response */ GroupData;
+export type AcceptInviteApiArg = {
+  token: string;
+};
+export type JoinAsGuestApiResponse = /** status 200 Successful Response */ GuestSession;
+export type JoinAsGuestApiArg = {
+  guestJoin: GuestJoin;
+};
+export type CreateGuestSessionApiResponse = /** status 200 Successful Response */ GuestSession;
+export type CreateGuestSessionApiArg = {
+  guestSessionCreate: GuestSessionCreate;
+};
+export type ListGuestGroupsApiResponse = /** status 200 Successful Response */ GroupPage;
+export type ListGuestGroupsApiArg = {
+  deviceCredential: DeviceCredential;
+};
+export type GetGuestMembershipApiResponse = /** status 200 Successful Response */ InviteMembership;
+export type GetGuestMembershipApiArg = {
+  guestMembershipLookup: GuestMembershipLookup;
+};
+export type ListMessagesApiResponse = /** status 200 Successful Response */ HistoryPage;
+export type ListMessagesApiArg = {
+  groupId: string;
+  beforeSequence?: number | null;
+  afterSequence?: number | null;
+  aroundSequence?: number | null;
+  limit?: number;
+};
+export type ListReceiptsApiResponse = /** status 200 Successful Response */ ReceiptPage;
+export type ListReceiptsApiArg = {
+  messageId: string;
+};
+export type ListReadCountsApiResponse = /** status 200 Successful Response */ ReadCounts;
+export type ListReadCountsApiArg = {
+  groupId: string;
+  firstSequence: number;
+  lastSequence: number;
+};
+export type UpdateReadCursorApiResponse = unknown;
+export type UpdateReadCursorApiArg = {
+  groupId: string;
+  readCursorUpdate: ReadCursorUpdate;
+};
+export type Role = 'creator' | 'member';
+export type ProfileStatus = 'active' | 'left' | 'removed' | 'banned';
+export type OwnProfileData = {
+  id: string;
+  groupId: string;
+  displayName: string | null;
+  avatarUrl: string | null;
+  role: Role;
+  status: ProfileStatus;
+  /** The profile is active and complete. */
+  isMember: boolean;
+  isGuest: boolean;
+  isDeleted: boolean;
+  revision: number;
+  joinedAt: string;
+  lastReadSequence: number;
+  isMuted: boolean;
+};
+export type AttachmentKind = 'photo' | 'video';
+export type QuoteData = {
+  id: string;
+  sequence: number;
+  revision: number;
+  senderProfileId: string;
+  body: string;
+  attachmentKinds: AttachmentKind[];
+  deletedAt: string | null;
+};
+export type AttachmentStatus = 'ready' | 'converting' | 'unavailable';
+export type AttachmentData = {
+  id: string;
+  kind: AttachmentKind;
+  status: AttachmentStatus;
+  storagePath: string;
+  url: string;
+  thumbnailUrl: string;
+  width: number;
+  height: number;
+  durationSec: number | null;
+  bytes: number;
+};
+export type ReactionData = {
+  emoji: string;
+  profileIds: string[];
+};
+export type MessageData = {
+  id: string;
+  groupId: string;
+  clientId: string;
+  sequence: number;
+  revision: number;
+  senderProfileId: string;
+  body: string;
+  replyTo: QuoteData | null;
+  attachments: AttachmentData[];
+  reactions: ReactionData[];
+  readCount: number;
+  createdAt: string;
+  editedAt: string | null;
+  deletedAt: string | null;
+};
+export type ProfileData = {
+  id: string;
+  groupId: string;
+  displayName: string | null;
+  avatarUrl: string | null;
+  role: Role;
+  status: ProfileStatus;
+  /** The profile is active and complete. */
+  isMember: boolean;
+  isGuest: boolean;
+  isDeleted: boolean;
+  revision: number;
+  joinedAt: string;
+};
+export type RsvpAnswer = 'going' | 'maybe' | 'no';
+export type RsvpData = {
+  profileId: string;
+  answer: RsvpAnswer;
+};
+export type MeetingData = {
+  id: string;
+  groupId: string;
+  revision: number;
+  title: string;
+  startsAt: string;
+  endsAt: string | null;
+  timeZone: string;
+  place: string | null;
+  note: string | null;
+  rsvps: RsvpData[];
+};
+export type GroupData = {
+  id: string;
+  name: string;
+  description: string | null;
+  revision: number;
+  memberCount: number;
+  isReadOnly: boolean;
+  createdAt: string;
+  currentProfile: OwnProfileData;
+  lastMessage: MessageData | null;
+  lastMessageSender: ProfileData | null;
+  /** Counted up to 100. */
+  unreadCount: number;
+  meeting: MeetingData | null;
+};
+export type GroupPage = {
+  items: GroupData[];
+  hasMore: boolean;
+};
+export type ErrorCode =
+  | 'validation_failed'
+  | 'payload_too_large'
+  | 'not_found'
+  | 'rate_limited'
+  | 'origin_not_allowed'
+  | 'internal_error'
+  | 'service_unavailable'
+  | 'authentication_required'
+  | 'account_suspended'
+  | 'app_user_required'
+  | 'guest_required'
+  | 'operator_required'
+  | 'email_invalid'
+  | 'redirect_uri_not_allowed'
+  | 'sign_in_code_invalid'
+  | 'sign_in_code_expired'
+  | 'sign_in_attempts_exceeded'
+  | 'sign_in_locked'
+  | 'authorization_code_invalid'
+  | 'membership_required'
+  | 'profile_incomplete'
+  | 'profile_not_found'
+  | 'display_name_taken'
+  | 'member_banned'
+  | 'creator_required'
+  | 'creator_transfer_required'
+  | 'creator_candidate_invalid'
+  | 'group_full'
+  | 'group_limit_reached'
+  | 'group_read_only'
+  | 'invite_not_found'
+  | 'invite_revoked'
+  | 'invite_expired'
+  | 'transfer_not_found'
+  | 'transfer_expired'
+  | 'transfer_used'
+  | 'already_member'
+  | 'message_empty'
+  | 'message_not_found'
+  | 'message_deleted'
+  | 'sender_required'
+  | 'edit_window_expired'
+  | 'reaction_limit_reached'
+  | 'attachment_invalid'
+  | 'media_empty'
+  | 'media_unsupported'
+  | 'media_corrupt'
+  | 'photo_too_large'
+  | 'photo_resolution_too_high'
+  | 'video_too_large'
+  | 'video_too_long'
+  | 'storage_full'
+  | 'meeting_not_found'
+  | 'meeting_end_not_after_start'
+  | 'meeting_started'
+  | 'self_ban'
+  | 'self_removal'
+  | 'self_block'
+  | 'self_report'
+  | 'report_duplicate'
+  | 'call_not_found'
+  | 'call_ended'
+  | 'call_in_progress'
+  | 'callee_unavailable';
+export type ErrorBody = {
+  code: ErrorCode;
+  message: string;
+  params: {
+    [key: string]: string | number;
+  };
+};
+export type GroupCreate = {
+  name: string;
+  description?: string | null;
+  clientId: string;
+};
+export type GroupUpdate = {
+  name: string;
+  description?: string | null;
+};
+export type CreatorUpdate = {
+  profileId: string;
+};
+export type GroupChanges = {
+  revision: number;
+  messages: MessageData[];
+  profiles: ProfileData[];
+  group: GroupData;
+  meeting: MeetingData | null;
+  hasMore: boolean;
+};
+export type ProfilePage = {
+  items: ProfileData[];
+  hasMore: boolean;
+};
+export type ProfileUpdate = {
+  displayName: string;
+};
+export type InviteData = {
+  token: string;
+  url: string;
+  expiresAt: string;
+  isExpired: boolean;
+};
+export type InvitePreview = {
+  groupName: string;
+  description: string | null;
+  memberCount: number;
+  isFull: boolean;
+};
+export type InviteMembership = {
+  /** Set when the caller is already in the group. */
+  groupId: string | null;
+  displayName: string | null;
+  isBanned: boolean;
+};
+export type GuestSession = {
+  token: string;
+  profile: OwnProfileData;
+};
+export type GuestJoin = {
+  inviteToken: string;
+  displayName: string;
+  deviceKey: string;
+};
+export type GuestSessionCreate = {
+  deviceKey?: string | null;
+  groupId: string;
+};
+export type DeviceCredential = {
+  deviceKey?: string | null;
+};
+export type GuestMembershipLookup = {
+  deviceKey?: string | null;
+  inviteToken: string;
+};
+export type HistoryPage = {
+  items: MessageData[];
+  hasMore: boolean;
+  hasOlder: boolean;
+  hasNewer: boolean;
+};
+export type ReceiptData = {
+  profileId: string;
+  readAt: string;
+};
+export type ReceiptPage = {
+  items: ReceiptData[];
+  hasMore: boolean;
+};
+export type ReadCount = {
+  messageId: string;
+  readCount: number;
+};
+export type ReadCounts = {
+  groupId: string;
+  counts: ReadCount[];
+};
+export type ReadCursorUpdate = {
+  sequence: number;
+};
+export const {
+  useListGroupsQuery,
+  useCreateGroupMutation,
+  useGetGroupQuery,
+  useUpdateGroupMutation,
+  useDeleteGroupMutation,
+  useTransferCreatorRoleMutation,
+  useListChangesQuery,
+  useListMembersQuery,
+  useUpdateProfileMutation,
+  useLeaveGroupMutation,
+  useGetInviteQuery,
+  useReplaceInviteMutation,
+  usePreviewInviteQuery,
+  useGetInviteMembershipQuery,
+  useAcceptInviteMutation,
+  useJoinAsGuestMutation,
+  useCreateGuestSessionMutation,
+  useListGuestGroupsMutation,
+  useGetGuestMembershipMutation,
+  useListMessagesQuery,
+  useListReceiptsQuery,
+  useListReadCountsQuery,
+  useUpdateReadCursorMutation,
+} = injectedRtkApi;
