@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { expect, test } from 'vitest';
 
+import { toAppError } from '../api/errors';
 import { BUNDLED_TABLES } from './bundledTables';
 import { createI18n } from './createI18n';
 import { getErrorText, useErrorText } from './errorText';
@@ -33,6 +34,12 @@ test('localizes the retry delay together with the sentence', () => {
   expect(getErrorText(i18n.getFixedT('ja'), error)).toBe(
     '短時間に操作が集中しています。5分後にもう一度お試しください。',
   );
+});
+
+test('gives the general text for a code from a newer server', () => {
+  const error = toAppError({ code: 'future_code', params: {} });
+
+  expect(getErrorText(i18n.t, error)).toBe(BUNDLED_TABLES.en.errors.unknown_error);
 });
 
 test('does not treat parameters as i18next options', () => {

@@ -18,7 +18,8 @@ export function getErrorText(t: TFunction, { code, params }: AppError): string {
     case 'sign_in_code_invalid':
       return t(`errors.${code}`, { count: Number(params.remainingAttempts) });
     default:
-      return t(`errors.${code}`, { replace: params });
+      // A newer server can send a code that an installed app does not know.
+      return t([`errors.${code}`, 'errors.unknown_error'], { replace: params });
   }
 }
 
