@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorAlert } from '@/components/ui/ErrorAlert';
+import { InlineAlert } from '@/components/ui/InlineAlert';
+import { TextField } from '@/components/ui/TextField';
+import { useJoinForm } from '@/hooks/useJoinForm';
+import type { InviteRefusal } from '@/services/inviteState';
+
+function ProfileRecoveryHint() {
+  const { t } = useTranslation();
+  return (
+    <InlineAlert
+      tone="neutral"
+      title={t('join.nameTaken.title')}
+      message={t('join.nameTaken.message')}
+    >
+      <ol className="mt-1.5 list-decimal space-y-1.5 ps-5">
+        <li>{t('join.nameTaken.transfer')}</li>
+        <li>{t('join.nameTaken.removal')}</li>
+      </ol>
+    </InlineAlert>
+  );
+}
+
+interface JoinFormProps {
+  inviteToken: string;
+  onRefusal: (refusal: InviteRefusal) => void;
+}
+
+export function JoinForm({ inviteToken, onRefusal }: JoinFormProps) {
+  const { t } = useTranslation();
+  const form = useJoinForm(inviteToken, onRefusal);
+  return (
+    <form noValidate className="mt-6 flex flex-col gap-4" onSubmit={form.submitForm}>
+      <TextField
+        label={t('join.form.label')}
+        counter={{ fieldName: 'displayName', value: form.fieldProps.value }}
+        autoComplete="nickname"
+        enterKeyHint="go"
+        {...form.fieldProps}
+      />
+      {form.formError && <ErrorAlert title={t('join.form.failed')} error={form.formError} />}
+      <Button type="submit" label={t('join.form.submit')} isPending={form.isSubmitting} />
+      {form.fieldErrorCode === 'display_name_taken' ? (
+        <ProfileRecoveryHint />
+      ) : (
+        <p className="-mt-1 text-balance text-center text-bodyMedium text-textMuted">
+          {t('join.form.note')}
+        </p>
+      )}
+    </form>
+  );
+}

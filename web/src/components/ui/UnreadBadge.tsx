@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+const MAX_SHOWN_COUNT = 99;
+
+export function UnreadBadge({ count }: { count: number }) {
+  const { t } = useTranslation();
+  if (count === 0) return null;
+  return (
+    <span
+      role="img"
+      aria-label={t('common.unreadCount', { count })}
+      className="flex min-h-[22px] min-w-[22px] shrink-0 items-center justify-center rounded-full bg-primaryFill px-1.5 text-bodySmall font-semibold text-textOnFill"
+    >
+      {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+    </span>
+  );
+}

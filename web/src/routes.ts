@@ -1,0 +1,23 @@
+import { parseEngawaLink } from '@engawa/core/text/engawaLinks';
+import { lazy, type ComponentType } from 'react';
+
+import InvitePage from './pages/InvitePage';
+import { preloadInviteState } from './services/inviteState';
+
+interface PageRoute {
+  path: string;
+  Page: ComponentType;
+}
+
+export const ROUTES: PageRoute[] = [
+  { path: '/', Page: lazy(() => import('./pages/HomePage')) },
+  // Most first visits open an invite, so its page is in the entry chunk.
+  { path: '/i/:token', Page: InvitePage },
+  { path: '/sign-in', Page: lazy(() => import('./pages/SignInPage')) },
+];
+
+/** Starts the page's requests, so that they run while the string table is downloaded. */
+export function preloadRoute(pathname: string): void {
+  const link = parseEngawaLink(pathname);
+  if (link?.kind === 'invite') preloadInviteState(link.token);
+}
