@@ -1,0 +1,47 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { REPOSITORY_DIRECTORY } from '../support/commands';
+import { test } from '../support/fixtures';
+import { DESKTOP_VIEWPORT, PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from '../support/viewports';
+
+/** The app preview reads the size and theme in JavaScript, so it needs frames to render them. */
+async function waitForRender(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+    await new Promise(requestAnimationFrame);
+  });
+}
+
+/** The loops end on the light theme at the initial size, in which the scene continues. */
+async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
+  const isDesktop = page.viewportSize()?.width === DESKTOP_VIEWPORT.width;
+  for (const viewport of isDesktop ? [DESKTOP_VIEWPORT] : [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await waitForRender(page);
+      await page.screenshot({
+        path: `${pathPrefix}-${viewport.width}-${colorScheme}.png`,
+        animations: 'disabled',
+      });
+    }
+  }
+}
+
+interface SceneFixtures {
+  /**
+   * Writes `screenshots/<language>/<name>-<width>-<theme>.png` in both themes: at both phone
+   * widths, or at 1280 if `page` has `DESKTOP_VIEWPORT`.
+   */
+  capture: (page: Page, name: string) => Promise<void>;
+}
+
+export const scene = test.extend<SceneFixtures>({
+  capture: async ({ language }, provide) => {
+    const outputDirectory = path.join(REPOSITORY_DIRECTORY, 'screenshots', language);
+    await provide((page, name) => captureVariants(page, path.join(outputDirectory, name)));
+  },
+});

@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { PHONE_VIEWPORT } from './viewports';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(`PATH has none of ${CHROMIUM_COMMANDS.join(', ')}: set CHROMIUM_PATH`);
+  }
+  return executablePath;
+}
+
+// Playwright empties `outputDir`, so concurrent runs need their own. Workers inherit the variable.
+process.env.E2E_RUN_ID ??= String(process.pid);
+
+export const baseConfig = defineConfig({
+  globalSetup: './support/globalSetup.ts',
+  outputDir: `test-results/${process.env.E2E_RUN_ID}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    viewport: PHONE_VIEWPORT,
+    timezoneId: 'Asia/Tokyo',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,26 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { startServer } from '@engawa/test-support/server';
+
+import { runInWorkspace } from './commands';
+import { writeEnvironment } from './environment';
+import { startPreviewServer } from './previewServer';
+
+/** Returns the teardown function. */
+export default async function setUpEnvironment() {
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'engawa-e2e-'));
+  const webDirectory = path.join(outputDirectory, 'web');
+  await runInWorkspace('web', ['vite', 'build', '--outDir', webDirectory]);
+
+  const server = await startServer({ hasJobs: true, env: { WEB_DIRECTORY: webDirectory } });
+  const previewServer = await startPreviewServer(path.join(outputDirectory, 'preview'));
+  writeEnvironment({ server, previewUrl: process.env.PREVIEW_URL ?? previewServer.url });
+
+  return async () => {
+    previewServer.stop();
+    await server.stop();
+    await rm(outputDirectory, { recursive: true });
+  };
+}
