@@ -1,0 +1,5 @@
+from engawa.settings import Settings
+
+
+async def load_demo_data(settings: Settings) -> None:
+    pass

@@ -1,0 +1,49 @@
+"""Builds the ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+import socketio
+from fastapi import FastAPI
+
+from engawa.context import Adapters, AppContext
+from engawa.error_handlers import add_error_handlers
+from engawa.errors import ErrorBody
+from engawa.middleware import add_middleware
+from engawa.realtime.server import create_socket_server
+from engawa.routers import EVENT_ROUTERS, HTTP_ROUTERS
+from engawa.settings import Settings
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.socket_server.shutdown()
+    await app.state.context.close_connections()
+
+
+def create_api() -> FastAPI:
+    """Declare the HTTP routes. This is enough to export the OpenAPI document."""
+    app = FastAPI(
+        title="Engawa",
+        version=version("engawa"),
+        lifespan=lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorBody, "description": "Refusal"}},
+        docs_url=None,
+        redoc_url=None,
+    )
+    for router in HTTP_ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.context = AppContext(settings, adapters)
+    app.state.socket_server = create_socket_server(app.state.context, EVENT_ROUTERS)
+    app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(app.state.socket_server))
+    add_middleware(app, settings)
+    return app

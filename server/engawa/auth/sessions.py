@@ -1,0 +1,85 @@
+"""Session tokens. A token is a JWT that names a row in `sessions`, so it can be revoked."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import func, select
+
+from engawa.auth.models import DeviceSession
+from engawa.clock import get_current_time
+from engawa.database import DatabaseSession
+from engawa.errors import ApiError, ErrorCode
+from engawa.settings import Settings
+
+SESSION_LIFETIME = timedelta(days=90)
+RENEWAL_INTERVAL = timedelta(days=1)
+TOKEN_ALGORITHM = "HS256"
+TOKEN_AUDIENCE = "engawa:session"
+
+IS_UNEXPIRED_SESSION = DeviceSession.expires_at > func.now()
+
+
+@dataclass(frozen=True)
+class Caller:
+    session_id: UUID
+    # The user ID or the guest ID.
+    principal_id: UUID
+    is_guest: bool
+
+
+def compute_session_expiry() -> datetime:
+    return get_current_time() + SESSION_LIFETIME
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def encode_token(settings: Settings, session_id: UUID) -> str:
+    claims = {"sub": str(session_id), "aud": TOKEN_AUDIENCE}
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+
+
+def decode_token(settings: Settings, token: str | None) -> UUID:
+    """Return the session ID in `token`."""
+    key = load_signing_key(settings)
+    try:
+        claims = jwt.decode(token or "", key, [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
+    except (jwt.InvalidTokenError, UnicodeEncodeError):
+        raise ApiError(ErrorCode.AUTHENTICATION_REQUIRED, "token is missing or invalid") from None
+    return UUID(claims["sub"])
+
+
+async def create_user_token(db: DatabaseSession, settings: Settings, user_id: UUID) -> str:
+    session = DeviceSession(user_id=user_id, expires_at=compute_session_expiry())
+    db.add(session)
+    await db.flush()
+    return encode_token(settings, session.id)
+
+
+async def authenticate_session(db: DatabaseSession, session_id: UUID) -> Caller:
+    """Call this before any write: it commits when it extends the session."""
+    session = await db.scalar(
+        select(DeviceSession).where(DeviceSession.id == session_id, IS_UNEXPIRED_SESSION)
+    )
+    if session is None:
+        raise ApiError(ErrorCode.AUTHENTICATION_REQUIRED, "session is revoked or expired")
+    caller = Caller(session.id, session.principal_id, is_guest=session.guest_id is not None)
+    if session.expires_at < compute_session_expiry() - RENEWAL_INTERVAL:
+        session.expires_at = compute_session_expiry()
+        await db.commit()
+    return caller
+
+
+async def authenticate_token(db: DatabaseSession, settings: Settings, token: str | None) -> Caller:
+    return await authenticate_session(db, decode_token(settings, token))
+
+
+async def list_session_ids(db: DatabaseSession, principal_id: UUID) -> list[UUID]:
+    """List the recipients of an event for one user or guest."""
+    statement = select(DeviceSession.id).where(
+        DeviceSession.principal_id == principal_id, IS_UNEXPIRED_SESSION
+    )
+    return list(await db.scalars(statement))

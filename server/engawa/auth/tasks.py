@@ -1,0 +1,3 @@
+from engawa.jobs.routing import JobRouter
+
+jobs = JobRouter()

@@ -1,0 +1,3 @@
+from engawa.realtime.routing import EventRouter
+
+events = EventRouter(server_events=[])

@@ -1,0 +1,17 @@
+from typing import Protocol
+
+from engawa.jobs.queue import Job
+from engawa.schemas import Schema
+
+
+class Mail(Schema):
+    recipient: str
+    subject: str
+    text: str
+
+
+SEND_MAIL = Job("send_mail", Mail)
+
+
+class Mailer(Protocol):
+    async def send_mail(self, mail: Mail) -> None: ...

@@ -1,0 +1,43 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from engawa.models import Model, UuidPrimaryKey
+
+
+class RsvpAnswer(StrEnum):
+    GOING = "going"
+    MAYBE = "maybe"
+    NO = "no"
+
+
+class Rsvp(Model):
+    __tablename__ = "rsvps"
+
+    meeting_id: Mapped[UUID] = mapped_column(
+        ForeignKey("meetings.id", ondelete="CASCADE"), primary_key=True
+    )
+    profile_id: Mapped[UUID] = mapped_column(
+        ForeignKey("profiles.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    answer: Mapped[RsvpAnswer]
+    updated_at: Mapped[datetime]
+
+
+class Meeting(Model):
+    __tablename__ = "meetings"
+
+    id: Mapped[UuidPrimaryKey]
+    group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id", ondelete="CASCADE"), unique=True)
+    revision: Mapped[int]
+    title: Mapped[str]
+    starts_at: Mapped[datetime]
+    ends_at: Mapped[datetime | None]
+    time_zone: Mapped[str]
+    place: Mapped[str | None]
+    note: Mapped[str | None]
+
+    rsvps: Mapped[list[Rsvp]] = relationship(order_by=Rsvp.updated_at, viewonly=True, lazy="raise")

@@ -1,0 +1,82 @@
+"""The Socket.IO server: handshake authentication and event dispatch."""
+
+from collections.abc import Sequence
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+import socketio
+from pydantic import ValidationError
+
+from engawa.auth.sessions import authenticate_token
+from engawa.context import AppContext
+from engawa.error_handlers import build_validation_error, convert_exception
+from engawa.realtime.emitter import get_session_room
+from engawa.realtime.routing import ClientEvent, EventRequest, EventRouter
+from engawa.schemas import Schema
+
+
+def parse_payload(event: ClientEvent, arguments: Sequence[object]) -> Schema:
+    try:
+        return event.payload_type.model_validate(arguments[0] if arguments else None)
+    except ValidationError as error:
+        raise build_validation_error(error.errors()) from None
+
+
+class SocketDispatcher:
+    def __init__(self, context: AppContext, server: socketio.AsyncServer) -> None:
+        self._context = context
+        self._server = server
+        self._session_id_by_sid: dict[str, UUID] = {}
+
+    async def handle_connect(self, sid: str, environ: object, auth: object = None) -> None:
+        token = auth.get("token") if isinstance(auth, dict) else None
+        try:
+            async with self._context.open_database() as db:
+                caller = await authenticate_token(
+                    db, self._context.settings, token if isinstance(token, str) else None
+                )
+        except Exception as exception:
+            body = convert_exception(exception).body
+            raise socketio.exceptions.ConnectionRefusedError(
+                body.code.value, body.model_dump(mode="json")
+            ) from None
+        await self._server.enter_room(sid, get_session_room(caller.session_id))
+        self._session_id_by_sid[sid] = caller.session_id
+
+    async def handle_disconnect(self, sid: str, reason: str) -> None:
+        self._session_id_by_sid.pop(sid, None)
+
+    async def handle_event(
+        self, event: ClientEvent, sid: str, *arguments: object
+    ) -> dict[str, Any]:
+        """Return the acknowledgement. python-socketio sends none when a handler raises."""
+        try:
+            payload = parse_payload(event, arguments)
+            async with self._context.open_database() as db:
+                request = EventRequest(self._context, db, self._session_id_by_sid[sid])
+                result = await event.handler(request, payload)
+        except Exception as exception:
+            return {"error": convert_exception(exception).body.model_dump(mode="json")}
+        return {"data": result and result.model_dump(mode="json")}
+
+
+def create_socket_server(
+    context: AppContext, routers: Sequence[EventRouter]
+) -> socketio.AsyncServer:
+    server = socketio.AsyncServer(
+        async_mode="asgi",
+        client_manager=context.emitter.manager,
+        transports=["websocket"],
+        # The handshake is authorized by a token, never by a cookie, so any origin is safe.
+        cors_allowed_origins="*",
+        max_http_buffer_size=context.settings.max_request_bytes,
+        allow_binary_packets=False,
+    )
+    dispatcher = SocketDispatcher(context, server)
+    server.on("connect", dispatcher.handle_connect)
+    server.on("disconnect", dispatcher.handle_disconnect)
+    for router in routers:
+        for event in router.client_events:
+            server.on(event.name, partial(dispatcher.handle_event, event))
+    return server
