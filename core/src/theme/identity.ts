@@ -61,6 +61,6 @@ export function getGroupIdentity(name: string): { color: IdentityColor; pattern:
   return {
     color: selectByHash(IDENTITY_COLORS, hash >>> 12),
     // The pattern uses other bits of the hash than the colour.
-    pattern: selectByHash([GRID, CIRCLES, CHECKER, ZIGZAG], hash >>> 8),
+    pattern: selectByHash([GRID, CIRCLES, CHECKER, ZIGZAG], hash >>> 1),
   };
 }

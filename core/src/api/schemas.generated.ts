@@ -1,0 +1,726 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+export type paths = Record<string, never>;
+export type webhooks = Record<string, never>;
+export interface components {
+  schemas: {
+    /** AttachmentData */
+    AttachmentData: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      kind: components['schemas']['AttachmentKind'];
+      status: components['schemas']['AttachmentStatus'];
+      /** Storagepath */
+      storagePath: string;
+      /** Url */
+      url: string;
+      /** Thumbnailurl */
+      thumbnailUrl: string;
+      /** Width */
+      width: number;
+      /** Height */
+      height: number;
+      /** Durationsec */
+      durationSec: number | null;
+      /** Bytes */
+      bytes: number;
+    };
+    /**
+     * AttachmentKind
+     * @enum {string}
+     */
+    AttachmentKind: 'photo' | 'video';
+    /**
+     * AttachmentStatus
+     * @enum {string}
+     */
+    AttachmentStatus: 'ready' | 'converting' | 'unavailable';
+    /** ClientEventPayloads */
+    ClientEventPayloads: {
+      'message:send': components['schemas']['MessageSend'];
+      'message:edit': components['schemas']['MessageEdit'];
+      'message:delete': components['schemas']['MessageDelete'];
+      'reaction:toggle': components['schemas']['ReactionToggle'];
+      'receipt:read': components['schemas']['ReceiptBatch'];
+    };
+    /** ClientEventResults */
+    ClientEventResults: {
+      'message:send': components['schemas']['MessageData'];
+      'message:edit': components['schemas']['MessageData'];
+      'message:delete': components['schemas']['MessageData'];
+      'reaction:toggle': components['schemas']['MessageData'];
+      /** Receipt:Read */
+      'receipt:read': null;
+    };
+    /** CreatorUpdate */
+    CreatorUpdate: {
+      /**
+       * Profileid
+       * Format: uuid
+       */
+      profileId: string;
+    };
+    /**
+     * DeviceCredential
+     * @description The device key from `localStorage`. The cookie takes precedence over it.
+     */
+    DeviceCredential: {
+      /** Devicekey */
+      deviceKey?: string | null;
+    };
+    /** ErrorBody */
+    ErrorBody: {
+      code: components['schemas']['ErrorCode'];
+      /** Message */
+      message: string;
+      /** Params */
+      params: {
+        [key: string]: string | number;
+      };
+    };
+    /**
+     * ErrorCode
+     * @description The cause of a failure. Clients show their localized text for the code.
+     * @enum {string}
+     */
+    ErrorCode:
+      | 'validation_failed'
+      | 'payload_too_large'
+      | 'not_found'
+      | 'rate_limited'
+      | 'origin_not_allowed'
+      | 'internal_error'
+      | 'service_unavailable'
+      | 'authentication_required'
+      | 'account_suspended'
+      | 'app_user_required'
+      | 'guest_required'
+      | 'operator_required'
+      | 'email_invalid'
+      | 'redirect_uri_not_allowed'
+      | 'sign_in_code_invalid'
+      | 'sign_in_code_expired'
+      | 'sign_in_attempts_exceeded'
+      | 'sign_in_locked'
+      | 'authorization_code_invalid'
+      | 'membership_required'
+      | 'profile_incomplete'
+      | 'profile_not_found'
+      | 'display_name_taken'
+      | 'member_banned'
+      | 'creator_required'
+      | 'creator_transfer_required'
+      | 'creator_candidate_invalid'
+      | 'group_full'
+      | 'group_limit_reached'
+      | 'group_read_only'
+      | 'invite_not_found'
+      | 'invite_revoked'
+      | 'invite_expired'
+      | 'transfer_not_found'
+      | 'transfer_expired'
+      | 'transfer_used'
+      | 'already_member'
+      | 'message_empty'
+      | 'message_not_found'
+      | 'message_deleted'
+      | 'sender_required'
+      | 'edit_window_expired'
+      | 'reaction_limit_reached'
+      | 'attachment_invalid'
+      | 'media_empty'
+      | 'media_unsupported'
+      | 'media_corrupt'
+      | 'photo_too_large'
+      | 'photo_resolution_too_high'
+      | 'video_too_large'
+      | 'video_too_long'
+      | 'storage_full'
+      | 'meeting_not_found'
+      | 'meeting_end_not_after_start'
+      | 'meeting_started'
+      | 'self_ban'
+      | 'self_removal'
+      | 'self_block'
+      | 'self_report'
+      | 'report_duplicate'
+      | 'call_not_found'
+      | 'call_ended'
+      | 'call_in_progress'
+      | 'callee_unavailable';
+    /** GroupChanges */
+    GroupChanges: {
+      /** Revision */
+      revision: number;
+      /** Messages */
+      messages: components['schemas']['MessageData'][];
+      /** Profiles */
+      profiles: components['schemas']['ProfileData'][];
+      group: components['schemas']['GroupData'];
+      meeting: components['schemas']['MeetingData'] | null;
+      /** Hasmore */
+      hasMore: boolean;
+    };
+    /** GroupCreate */
+    GroupCreate: {
+      /** Name */
+      name: string;
+      /** Description */
+      description?: string | null;
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+    };
+    /** GroupData */
+    GroupData: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      /** Description */
+      description: string | null;
+      /** Revision */
+      revision: number;
+      /** Membercount */
+      memberCount: number;
+      /** Isreadonly */
+      isReadOnly: boolean;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+      currentProfile: components['schemas']['OwnProfileData'];
+      lastMessage: components['schemas']['MessageData'] | null;
+      lastMessageSender: components['schemas']['ProfileData'] | null;
+      /**
+       * Unreadcount
+       * @description Counted up to 100.
+       */
+      unreadCount: number;
+      meeting: components['schemas']['MeetingData'] | null;
+    };
+    /**
+     * GroupInfo
+     * @description The fields of a group that are the same for every member.
+     */
+    GroupInfo: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      /** Description */
+      description: string | null;
+      /** Revision */
+      revision: number;
+      /** Membercount */
+      memberCount: number;
+      /** Isreadonly */
+      isReadOnly: boolean;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+    };
+    /** GroupPage */
+    GroupPage: {
+      /** Items */
+      items: components['schemas']['GroupData'][];
+      /** Hasmore */
+      hasMore: boolean;
+    };
+    /** GroupUpdate */
+    GroupUpdate: {
+      /** Name */
+      name: string;
+      /** Description */
+      description?: string | null;
+    };
+    /** GuestJoin */
+    GuestJoin: {
+      /** Invitetoken */
+      inviteToken: string;
+      /** Displayname */
+      displayName: string;
+      /** Devicekey */
+      deviceKey: string;
+    };
+    /** GuestMembershipLookup */
+    GuestMembershipLookup: {
+      /** Devicekey */
+      deviceKey?: string | null;
+      /** Invitetoken */
+      inviteToken: string;
+    };
+    /** GuestSession */
+    GuestSession: {
+      /** Token */
+      token: string;
+      profile: components['schemas']['OwnProfileData'];
+    };
+    /** GuestSessionCreate */
+    GuestSessionCreate: {
+      /** Devicekey */
+      deviceKey?: string | null;
+      /**
+       * Groupid
+       * Format: uuid
+       */
+      groupId: string;
+    };
+    /**
+     * HistoryPage
+     * @description `hasMore` refers to the direction of the request.
+     */
+    HistoryPage: {
+      /** Items */
+      items: components['schemas']['MessageData'][];
+      /** Hasmore */
+      hasMore: boolean;
+      /** Hasolder */
+      hasOlder: boolean;
+      /** Hasnewer */
+      hasNewer: boolean;
+    };
+    /** InviteData */
+    InviteData: {
+      /** Token */
+      token: string;
+      /** Url */
+      url: string;
+      /**
+       * Expiresat
+       * Format: date-time
+       */
+      expiresAt: string;
+      /** Isexpired */
+      isExpired: boolean;
+    };
+    /**
+     * InviteMembership
+     * @description The caller's relation to the group of an invite, even a revoked or expired one.
+     */
+    InviteMembership: {
+      /**
+       * Groupid
+       * @description Set when the caller is already in the group.
+       */
+      groupId: string | null;
+      /** Displayname */
+      displayName: string | null;
+      /** Isbanned */
+      isBanned: boolean;
+    };
+    /** InvitePreview */
+    InvitePreview: {
+      /** Groupname */
+      groupName: string;
+      /** Description */
+      description: string | null;
+      /** Membercount */
+      memberCount: number;
+      /** Isfull */
+      isFull: boolean;
+    };
+    /** MeetingChange */
+    MeetingChange: {
+      /**
+       * Groupid
+       * Format: uuid
+       */
+      groupId: string;
+      /** Revision */
+      revision: number;
+      meeting: components['schemas']['MeetingData'] | null;
+    };
+    /** MeetingData */
+    MeetingData: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Groupid
+       * Format: uuid
+       */
+      groupId: string;
+      /** Revision */
+      revision: number;
+      /** Title */
+      title: string;
+      /**
+       * Startsat
+       * Format: date-time
+       */
+      startsAt: string;
+      /** Endsat */
+      endsAt: string | null;
+      /** Timezone */
+      timeZone: string;
+      /** Place */
+      place: string | null;
+      /** Note */
+      note: string | null;
+      /** Rsvps */
+      rsvps: components['schemas']['RsvpData'][];
+    };
+    /** MembershipEnd */
+    MembershipEnd: {
+      /**
+       * Groupid
+       * Format: uuid
+       */
+      groupId: string;
+      reason: components['schemas']['MembershipEndReason'];
+    };
+    /**
+     * MembershipEndReason
+     * @enum {string}
+     */
+    MembershipEndReason: 'left' | 'removed' | 'banned' | 'group_deleted';
+    /** MessageData */
+    MessageData: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Groupid
+       * Format: uuid
+       */
+      groupId: string;
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /** Sequence */
+      sequence: number;
+      /** Revision */
+      revision: number;
+      /**
+       * Senderprofileid
+       * Format: uuid
+       */
+      senderProfileId: string;
+      /** Body */
+      body: string;
+      replyTo: components['schemas']['QuoteData'] | null;
+      /** Attachments */
+      attachments: components['schemas']['AttachmentData'][];
+      /** Reactions */
+      reactions: components['schemas']['ReactionData'][];
+      /** Readcount */
+      readCount: number;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+      /** Editedat */
+      editedAt: string | null;
+      /** Deletedat */
+      deletedAt: string | null;
+    };
+    /** MessageDelete */
+    MessageDelete: {
+      /**
+       * Messageid
+       * Format: uuid
+       */
+      messageId: string;
+    };
+    /** MessageEdit */
+    MessageEdit: {
+      /**
+       * Messageid
+       * Format: uuid
+       */
+      messageId: string;
+      /** Body */
+      body: string;
+    };
+    /** MessageSend */
+    MessageSend: {
+      /**
+       * Groupid
+       * Format: uuid
+       */
+      groupId: string;
+      /**
+       * Clientid
+       * Format: uuid
+       */
+      clientId: string;
+      /**
+       * Body
+       * @default
+       */
+      body?: string;
+      /**
+       * Replytoid
+       * @default null
+       */
+      replyToId?: string | null;
+      /**
+       * Attachmentids
+       * @default []
+       */
+      attachmentIds?: string[];
+    };
+    /** OwnProfileData */
+    OwnProfileData: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Groupid
+       * Format: uuid
+       */
+      groupId: string;
+      /** Displayname */
+      displayName: string | null;
+      /** Avatarurl */
+      avatarUrl: string | null;
+      role: components['schemas']['Role'];
+      status: components['schemas']['ProfileStatus'];
+      /**
+       * Ismember
+       * @description The profile is active and complete.
+       */
+      isMember: boolean;
+      /** Isguest */
+      isGuest: boolean;
+      /** Isdeleted */
+      isDeleted: boolean;
+      /** Revision */
+      revision: number;
+      /**
+       * Joinedat
+       * Format: date-time
+       */
+      joinedAt: string;
+      /** Lastreadsequence */
+      lastReadSequence: number;
+      /** Ismuted */
+      isMuted: boolean;
+    };
+    /** ProfileData */
+    ProfileData: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Groupid
+       * Format: uuid
+       */
+      groupId: string;
+      /** Displayname */
+      displayName: string | null;
+      /** Avatarurl */
+      avatarUrl: string | null;
+      role: components['schemas']['Role'];
+      status: components['schemas']['ProfileStatus'];
+      /**
+       * Ismember
+       * @description The profile is active and complete.
+       */
+      isMember: boolean;
+      /** Isguest */
+      isGuest: boolean;
+      /** Isdeleted */
+      isDeleted: boolean;
+      /** Revision */
+      revision: number;
+      /**
+       * Joinedat
+       * Format: date-time
+       */
+      joinedAt: string;
+    };
+    /** ProfilePage */
+    ProfilePage: {
+      /** Items */
+      items: components['schemas']['ProfileData'][];
+      /** Hasmore */
+      hasMore: boolean;
+    };
+    /**
+     * ProfileStatus
+     * @enum {string}
+     */
+    ProfileStatus: 'active' | 'left' | 'removed' | 'banned';
+    /** ProfileUpdate */
+    ProfileUpdate: {
+      /** Displayname */
+      displayName: string;
+    };
+    /**
+     * QuoteData
+     * @description The message that a reply quotes.
+     */
+    QuoteData: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Sequence */
+      sequence: number;
+      /** Revision */
+      revision: number;
+      /**
+       * Senderprofileid
+       * Format: uuid
+       */
+      senderProfileId: string;
+      /** Body */
+      body: string;
+      /** Attachmentkinds */
+      attachmentKinds: components['schemas']['AttachmentKind'][];
+      /** Deletedat */
+      deletedAt: string | null;
+    };
+    /** ReactionData */
+    ReactionData: {
+      /** Emoji */
+      emoji: string;
+      /** Profileids */
+      profileIds: string[];
+    };
+    /** ReactionToggle */
+    ReactionToggle: {
+      /**
+       * Messageid
+       * Format: uuid
+       */
+      messageId: string;
+      /** Emoji */
+      emoji: string;
+      /** Isactive */
+      isActive: boolean;
+    };
+    /** ReadCount */
+    ReadCount: {
+      /**
+       * Messageid
+       * Format: uuid
+       */
+      messageId: string;
+      /** Readcount */
+      readCount: number;
+    };
+    /** ReadCounts */
+    ReadCounts: {
+      /**
+       * Groupid
+       * Format: uuid
+       */
+      groupId: string;
+      /** Counts */
+      counts: components['schemas']['ReadCount'][];
+    };
+    /** ReadCursorData */
+    ReadCursorData: {
+      /**
+       * Groupid
+       * Format: uuid
+       */
+      groupId: string;
+      /** Sequence */
+      sequence: number;
+    };
+    /** ReadCursorUpdate */
+    ReadCursorUpdate: {
+      /** Sequence */
+      sequence: number;
+    };
+    /** ReceiptBatch */
+    ReceiptBatch: {
+      /**
+       * Groupid
+       * Format: uuid
+       */
+      groupId: string;
+      /** Messageids */
+      messageIds: string[];
+    };
+    /** ReceiptData */
+    ReceiptData: {
+      /**
+       * Profileid
+       * Format: uuid
+       */
+      profileId: string;
+      /**
+       * Readat
+       * Format: date-time
+       */
+      readAt: string;
+    };
+    /** ReceiptPage */
+    ReceiptPage: {
+      /** Items */
+      items: components['schemas']['ReceiptData'][];
+      /** Hasmore */
+      hasMore: boolean;
+    };
+    /**
+     * Role
+     * @enum {string}
+     */
+    Role: 'creator' | 'member';
+    /**
+     * RsvpAnswer
+     * @enum {string}
+     */
+    RsvpAnswer: 'going' | 'maybe' | 'no';
+    /** RsvpData */
+    RsvpData: {
+      /**
+       * Profileid
+       * Format: uuid
+       */
+      profileId: string;
+      answer: components['schemas']['RsvpAnswer'];
+    };
+    /** ServerEventPayloads */
+    ServerEventPayloads: {
+      'group:update': components['schemas']['GroupInfo'];
+      'profile:update': components['schemas']['ProfileData'];
+      'membership:end': components['schemas']['MembershipEnd'];
+      'message:new': components['schemas']['MessageData'];
+      'message:edit': components['schemas']['MessageData'];
+      'message:delete': components['schemas']['MessageData'];
+      'reaction:toggle': components['schemas']['MessageData'];
+      'receipt:read': components['schemas']['ReadCounts'];
+      'read-cursor:update': components['schemas']['ReadCursorData'];
+      'meeting:update': components['schemas']['MeetingChange'];
+      'rsvp:set': components['schemas']['MeetingData'];
+    };
+  };
+  responses: never;
+  parameters: never;
+  requestBodies: never;
+  headers: never;
+  pathItems: never;
+}
+export type $defs = Record<string, never>;
+export type operations = Record<string, never>;
