@@ -2,12 +2,71 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
 
 
 def upgrade() -> None:
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "sexual",
+                "violence",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("detail", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "reviewed", "actioned", name="reportstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("group_name", sa.Text(), nullable=False),
+        sa.Column("reporter_profile_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_principal_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_name", sa.Text(), nullable=True),
+        sa.Column("target_profile_id", sa.Uuid(), nullable=False),
+        sa.Column("target_principal_id", sa.Uuid(), nullable=False),
+        sa.Column("target_name", sa.Text(), nullable=True),
+        sa.Column("is_target_guest", sa.Boolean(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("message_body", sa.Text(), nullable=True),
+        sa.Column("message_created_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attachment_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "reporter_profile_id",
+            "message_id",
+            name=op.f("uq_reports_reporter_profile_id_message_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_reports_reporter_principal_id"), "reports", ["reporter_principal_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reports_status_created_at_id"),
+        "reports",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reports_target_principal_id"), "reports", ["target_principal_id"], unique=False
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -428,3 +487,7 @@ def downgrade() -> None:
     op.drop_table("guests")
     op.drop_table("groups")
     op.drop_table("users")
+    op.drop_index(op.f("ix_reports_target_principal_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reporter_principal_id"), table_name="reports")
+    op.drop_table("reports")
