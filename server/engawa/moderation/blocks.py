@@ -1,0 +1,71 @@
+"""Blocks. Only the blocker's own devices learn of one, so it takes no group revision."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from engawa.auth.sessions import list_session_ids
+from engawa.database import DatabaseSession
+from engawa.errors import ApiError, ErrorCode
+from engawa.groups.membership import build_membership_error, find_profile, lock_membership
+from engawa.groups.models import Group
+from engawa.moderation.models import Block
+from engawa.moderation.schemas import BLOCK_UPDATE, BlockData, BlockUpdate
+from engawa.moderation.targets import get_target_profile
+from engawa.profiles.models import Profile
+from engawa.profiles.schemas import ProfileData
+
+
+async def list_blocks(db: DatabaseSession, principal_id: UUID) -> list[BlockData]:
+    """List the newest first. Former groups are included, since their blocks still stop calls."""
+    blocker = aliased(Profile)
+    rows = await db.execute(
+        select(Profile, Group.name, Block.created_at)
+        .join(Group, Group.id == Profile.group_id)
+        .join(Block, Block.blocked_profile_id == Profile.id)
+        .join(blocker, blocker.id == Block.blocker_profile_id)
+        .where(blocker.principal_id == principal_id)
+        .order_by(Block.created_at.desc())
+    )
+    return [
+        BlockData(
+            profile=ProfileData.model_validate(profile),
+            group_name=group_name,
+            created_at=created_at,
+        )
+        for profile, group_name, created_at in rows
+    ]
+
+
+async def queue_block_update(
+    db: DatabaseSession, principal_id: UUID, target: Profile, *, is_blocked: bool
+) -> None:
+    payload = BlockUpdate(group_id=target.group_id, profile_id=target.id, is_blocked=is_blocked)
+    db.queue_event(BLOCK_UPDATE, payload, await list_session_ids(db, principal_id))
+
+
+async def block_profile(db: DatabaseSession, principal_id: UUID, profile_id: UUID) -> None:
+    target = await get_target_profile(db, profile_id)
+    blocker = (await lock_membership(db, target.group_id, principal_id)).profile
+    if target is blocker:
+        raise ApiError(ErrorCode.SELF_BLOCK, f"profile {profile_id} belongs to the caller")
+    await db.execute(
+        insert(Block)
+        .values(blocker_profile_id=blocker.id, blocked_profile_id=target.id)
+        .on_conflict_do_nothing()
+    )
+    await queue_block_update(db, principal_id, target, is_blocked=True)
+
+
+async def unblock_profile(db: DatabaseSession, principal_id: UUID, profile_id: UUID) -> None:
+    """A former member can unblock too."""
+    target = await get_target_profile(db, profile_id)
+    blocker = await find_profile(db, target.group_id, principal_id)
+    if blocker is None:
+        raise build_membership_error(target.group_id)
+    await db.execute(
+        delete(Block).filter_by(blocker_profile_id=blocker.id, blocked_profile_id=target.id)
+    )
+    await queue_block_update(db, principal_id, target, is_blocked=False)
