@@ -10,6 +10,13 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "file_deletions",
+        sa.Column("storage_path", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("storage_path", name=op.f("pk_file_deletions")),
+    )
+    op.create_index(op.f("ix_file_deletions_due_at"), "file_deletions", ["due_at"], unique=False)
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -395,6 +402,9 @@ def upgrade() -> None:
         sa.Column("duration_sec", sa.BigInteger(), nullable=True),
         sa.Column("bytes", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("conversion_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("conversion_attempt_count", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(
             ["message_id"],
             ["messages.id"],
@@ -409,7 +419,20 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
     )
+    op.create_index(
+        op.f("ix_attachments_created_at"),
+        "attachments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'converting'"),
+    )
     op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+    op.create_index(
+        op.f("ix_attachments_storage_path"), "attachments", ["storage_path"], unique=False
+    )
+    op.create_index(
+        op.f("ix_attachments_thumbnail_path"), "attachments", ["thumbnail_path"], unique=False
+    )
     op.create_index(
         op.f("ix_attachments_uploader_profile_id"),
         "attachments",
@@ -457,7 +480,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reactions_profile_id"), table_name="reactions")
     op.drop_table("reactions")
     op.drop_index(op.f("ix_attachments_uploader_profile_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_thumbnail_path"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_storage_path"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
+    op.drop_index(
+        op.f("ix_attachments_created_at"),
+        table_name="attachments",
+        postgresql_where=sa.text("status = 'converting'"),
+    )
     op.drop_table("attachments")
     op.drop_index(op.f("ix_sessions_principal_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_guest_id"), table_name="sessions")
@@ -491,3 +521,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_principal_id"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(op.f("ix_file_deletions_due_at"), table_name="file_deletions")
+    op.drop_table("file_deletions")
