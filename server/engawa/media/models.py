@@ -1,7 +1,8 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from engawa.models import CreationTime, Model, UuidPrimaryKey
@@ -20,25 +21,30 @@ class AttachmentStatus(StrEnum):
 
 class Attachment(Model):
     __tablename__ = "attachments"
+    __table_args__ = (Index(None, "created_at", postgresql_where=text("status = 'converting'")),)
 
     id: Mapped[UuidPrimaryKey]
     uploader_profile_id: Mapped[UUID] = mapped_column(
         ForeignKey("profiles.id", ondelete="CASCADE"), index=True
     )
-    # NULL until a message claims the upload.
+    # NULL until a message claims the upload, and again after that message is deleted.
     message_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("messages.id", ondelete="CASCADE"), index=True
     )
     position: Mapped[int] = mapped_column(default=0)
     kind: Mapped[AttachmentKind]
     status: Mapped[AttachmentStatus]
-    storage_path: Mapped[str]
-    thumbnail_path: Mapped[str]
+    storage_path: Mapped[str] = mapped_column(index=True)
+    thumbnail_path: Mapped[str] = mapped_column(index=True)
     width: Mapped[int]
     height: Mapped[int]
     duration_sec: Mapped[int | None]
     bytes: Mapped[int]
     created_at: Mapped[CreationTime]
+    # When its message was deleted. The row remains only while an open report names it.
+    released_at: Mapped[datetime | None]
+    conversion_started_at: Mapped[datetime | None]
+    conversion_attempt_count: Mapped[int] = mapped_column(default=0)
 
     @property
     def url(self) -> str:
@@ -47,3 +53,12 @@ class Attachment(Model):
     @property
     def thumbnail_url(self) -> str:
         return f"/media/{self.thumbnail_path}"
+
+
+class FileDeletion(Model):
+    """A stored file to delete. The row outlives a lost job, so the deletion is retried."""
+
+    __tablename__ = "file_deletions"
+
+    storage_path: Mapped[str] = mapped_column(primary_key=True)
+    due_at: Mapped[datetime] = mapped_column(index=True)
