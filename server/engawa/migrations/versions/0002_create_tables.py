@@ -10,6 +10,12 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "device_key_aliases",
+        sa.Column("alias_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("key_hash", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("alias_hash", name=op.f("pk_device_key_aliases")),
+    )
+    op.create_table(
         "file_deletions",
         sa.Column("storage_path", sa.Text(), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
@@ -189,7 +195,10 @@ def upgrade() -> None:
         sa.Column("guest_id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("browser_name", sa.Text(), nullable=True),
+        sa.Column("system_name", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["guest_id"], ["guests.id"], name=op.f("fk_guest_devices_guest_id"), ondelete="CASCADE"
         ),
@@ -205,11 +214,12 @@ def upgrade() -> None:
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("guest_id", sa.Uuid(), nullable=True),
+        sa.Column("is_superseded", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column(
             "principal_id",
             sa.Uuid(),
             sa.Computed(
-                "COALESCE(user_id, guest_id)",
+                "CASE WHEN is_superseded THEN id ELSE COALESCE(user_id, guest_id) END",
             ),
             nullable=False,
         ),
@@ -260,6 +270,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_profiles_group_id_revision"), "profiles", ["group_id", "revision"], unique=False
     )
+    op.create_index(op.f("ix_profiles_user_id"), "profiles", ["user_id"], unique=False)
     op.create_table(
         "blocks",
         sa.Column("blocker_profile_id", sa.Uuid(), nullable=False),
@@ -281,6 +292,21 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_blocks_blocked_profile_id"), "blocks", ["blocked_profile_id"], unique=False
+    )
+    op.create_table(
+        "converted_devices",
+        sa.Column("key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profiles.id"],
+            name=op.f("fk_converted_devices_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("key_hash", "profile_id", name=op.f("pk_converted_devices")),
+    )
+    op.create_index(
+        op.f("ix_converted_devices_profile_id"), "converted_devices", ["profile_id"], unique=False
     )
     op.create_table(
         "messages",
@@ -496,8 +522,11 @@ def downgrade() -> None:
     op.drop_table("rsvps")
     op.drop_index(op.f("ix_messages_group_id_revision"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_converted_devices_profile_id"), table_name="converted_devices")
+    op.drop_table("converted_devices")
     op.drop_index(op.f("ix_blocks_blocked_profile_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_index(op.f("ix_profiles_user_id"), table_name="profiles")
     op.drop_index(op.f("ix_profiles_group_id_revision"), table_name="profiles")
     op.drop_index(
         op.f("ix_profiles_group_id_name_key"),
@@ -523,3 +552,4 @@ def downgrade() -> None:
     op.drop_table("reports")
     op.drop_index(op.f("ix_file_deletions_due_at"), table_name="file_deletions")
     op.drop_table("file_deletions")
+    op.drop_table("device_key_aliases")
