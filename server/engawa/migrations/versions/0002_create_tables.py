@@ -10,6 +10,14 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "authorization_codes",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_authorization_codes")),
+    )
+    op.create_table(
         "device_key_aliases",
         sa.Column("alias_hash", sa.LargeBinary(), nullable=False),
         sa.Column("key_hash", sa.LargeBinary(), nullable=False),
@@ -79,6 +87,21 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_reports_target_principal_id"), "reports", ["target_principal_id"], unique=False
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("redirect_uri", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_email_hash"), "sign_in_codes", ["email_hash"], unique=False
     )
     op.create_table(
         "users",
@@ -546,6 +569,8 @@ def downgrade() -> None:
     op.drop_table("guests")
     op.drop_table("groups")
     op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_email_hash"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_reports_target_principal_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_principal_id"), table_name="reports")
@@ -553,3 +578,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_file_deletions_due_at"), table_name="file_deletions")
     op.drop_table("file_deletions")
     op.drop_table("device_key_aliases")
+    op.drop_table("authorization_codes")
