@@ -162,6 +162,41 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
     )
     op.create_table(
+        "report_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("operator_user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "mark_reviewed",
+                "mark_actioned",
+                "reopen",
+                "delete_message",
+                "suspend",
+                "restore",
+                name="reportactionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["operator_user_id"], ["users.id"], name=op.f("fk_report_actions_operator_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_report_actions_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_actions")),
+    )
+    op.create_index(
+        op.f("ix_report_actions_report_id"), "report_actions", ["report_id"], unique=False
+    )
+    op.create_table(
         "guests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -206,11 +241,16 @@ def upgrade() -> None:
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("place", sa.Text(), nullable=True),
         sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("edit_count", sa.BigInteger(), nullable=False),
+        sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["group_id"], ["groups.id"], name=op.f("fk_meetings_group_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_meetings")),
         sa.UniqueConstraint("group_id", name=op.f("uq_meetings_group_id")),
+    )
+    op.create_index(
+        op.f("ix_meetings_reminder_due_at"), "meetings", ["reminder_due_at"], unique=False
     )
     op.create_table(
         "guest_devices",
@@ -317,6 +357,79 @@ def upgrade() -> None:
         op.f("ix_blocks_blocked_profile_id"), "blocks", ["blocked_profile_id"], unique=False
     )
     op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("caller_user_id", sa.Uuid(), nullable=False),
+        sa.Column("callee_user_id", sa.Uuid(), nullable=False),
+        sa.Column("caller_profile_id", sa.Uuid(), nullable=False),
+        sa.Column("callee_profile_id", sa.Uuid(), nullable=False),
+        sa.Column("caller_session_id", sa.Uuid(), nullable=False),
+        sa.Column("callee_session_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ringing",
+                "connected",
+                "declined",
+                "missed",
+                "ended",
+                "failed",
+                name="callstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("is_busy", sa.Boolean(), nullable=False),
+        sa.Column("is_blocked", sa.Boolean(), nullable=False),
+        sa.Column("is_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("caller_heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("callee_heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_probe_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["callee_profile_id"],
+            ["profiles.id"],
+            name=op.f("fk_calls_callee_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["callee_user_id"], ["users.id"], name=op.f("fk_calls_callee_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["caller_profile_id"],
+            ["profiles.id"],
+            name=op.f("fk_calls_caller_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["caller_user_id"], ["users.id"], name=op.f("fk_calls_caller_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_calls_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+    )
+    op.create_index(
+        op.f("ix_calls_callee_profile_id"), "calls", ["callee_profile_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_calls_caller_profile_id"), "calls", ["caller_profile_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_calls_expires_at"),
+        "calls",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(op.f("ix_calls_group_id"), "calls", ["group_id"], unique=False)
+    op.create_table(
         "converted_devices",
         sa.Column("key_hash", sa.LargeBinary(), nullable=False),
         sa.Column("profile_id", sa.Uuid(), nullable=False),
@@ -422,6 +535,23 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sessions_guest_id"), "sessions", ["guest_id"], unique=False)
     op.create_index(op.f("ix_sessions_principal_id"), "sessions", ["principal_id"], unique=False)
     op.create_table(
+        "transfers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profiles.id"],
+            name=op.f("fk_transfers_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfers")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_transfers_token_hash")),
+    )
+    op.create_index(op.f("ix_transfers_profile_id"), "transfers", ["profile_id"], unique=False)
+    op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_profile_id", sa.Uuid(), nullable=False),
@@ -489,6 +619,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "push_tokens",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("fk_push_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_tokens")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
+    )
+    op.create_table(
         "reactions",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("profile_id", sa.Uuid(), nullable=False),
@@ -528,6 +671,7 @@ def downgrade() -> None:
     op.drop_table("read_receipts")
     op.drop_index(op.f("ix_reactions_profile_id"), table_name="reactions")
     op.drop_table("reactions")
+    op.drop_table("push_tokens")
     op.drop_index(op.f("ix_attachments_uploader_profile_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_thumbnail_path"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_storage_path"), table_name="attachments")
@@ -538,6 +682,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'converting'"),
     )
     op.drop_table("attachments")
+    op.drop_index(op.f("ix_transfers_profile_id"), table_name="transfers")
+    op.drop_table("transfers")
     op.drop_index(op.f("ix_sessions_principal_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_guest_id"), table_name="sessions")
     op.drop_table("sessions")
@@ -547,6 +693,15 @@ def downgrade() -> None:
     op.drop_table("messages")
     op.drop_index(op.f("ix_converted_devices_profile_id"), table_name="converted_devices")
     op.drop_table("converted_devices")
+    op.drop_index(op.f("ix_calls_group_id"), table_name="calls")
+    op.drop_index(
+        op.f("ix_calls_expires_at"),
+        table_name="calls",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_calls_caller_profile_id"), table_name="calls")
+    op.drop_index(op.f("ix_calls_callee_profile_id"), table_name="calls")
+    op.drop_table("calls")
     op.drop_index(op.f("ix_blocks_blocked_profile_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_profiles_user_id"), table_name="profiles")
@@ -559,6 +714,7 @@ def downgrade() -> None:
     op.drop_table("profiles")
     op.drop_index(op.f("ix_guest_devices_guest_id"), table_name="guest_devices")
     op.drop_table("guest_devices")
+    op.drop_index(op.f("ix_meetings_reminder_due_at"), table_name="meetings")
     op.drop_table("meetings")
     op.drop_index(
         "ix_invites_unrevoked", table_name="invites", postgresql_where=sa.text("revoked_at IS NULL")
@@ -567,6 +723,8 @@ def downgrade() -> None:
     op.drop_table("invites")
     op.drop_index(op.f("ix_guests_group_id"), table_name="guests")
     op.drop_table("guests")
+    op.drop_index(op.f("ix_report_actions_report_id"), table_name="report_actions")
+    op.drop_table("report_actions")
     op.drop_table("groups")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_email_hash"), table_name="sign_in_codes")
