@@ -7,7 +7,7 @@ revision gapless and prevents a ban from racing with a write.
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from engawa.auth.models import DeviceSession
 from engawa.auth.sessions import IS_UNEXPIRED_SESSION
@@ -81,13 +81,20 @@ def check_writable(group: Group) -> None:
         raise ApiError(ErrorCode.GROUP_READ_ONLY, f"group {group.id} has no creator")
 
 
+async def list_recipients(
+    db: DatabaseSession, group_id: UUID, condition: ColumnElement[bool]
+) -> list[UUID]:
+    """List the session IDs of the group's profiles that match `condition`."""
+    statement = (
+        select(DeviceSession.id)
+        .join(Profile, Profile.principal_id == DeviceSession.principal_id)
+        .where(Profile.group_id == group_id, condition, IS_UNEXPIRED_SESSION)
+    )
+    return list(await db.scalars(statement))
+
+
 async def queue_group_event(
     db: DatabaseSession, group_id: UUID, event: ServerEvent[SchemaT], payload: SchemaT
 ) -> None:
     """Send `event` after the commit to the members that the group has in this transaction."""
-    statement = (
-        select(DeviceSession.id)
-        .join(Profile, Profile.principal_id == DeviceSession.principal_id)
-        .where(Profile.group_id == group_id, IS_MEMBER, IS_UNEXPIRED_SESSION)
-    )
-    db.queue_event(event, payload, list(await db.scalars(statement)))
+    db.queue_event(event, payload, await list_recipients(db, group_id, IS_MEMBER))

@@ -10,13 +10,15 @@ from engawa.groups.membership import (
     Membership,
     check_creator,
     find_profile,
+    list_recipients,
     queue_group_event,
 )
 from engawa.groups.models import Group
 from engawa.groups.schemas import GROUP_UPDATE, GroupCreate, GroupInfo, GroupUpdate
 from engawa.invites import service as invite_service
+from engawa.media.deletion import delete_group_media
 from engawa.profiles import service as profile_service
-from engawa.profiles.models import Profile, ProfileStatus, Role
+from engawa.profiles.models import IS_ACTIVE, Profile, ProfileStatus, Role
 from engawa.profiles.schemas import MEMBERSHIP_END, MembershipEnd, MembershipEndReason
 from engawa.settings import Settings
 from engawa.users.models import User
@@ -24,13 +26,15 @@ from engawa.users.models import User
 
 async def lock_user(db: DatabaseSession, user_id: UUID) -> None:
     """Serialize changes to one user's memberships. Take this lock before a group's."""
-    await db.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    user = await db.get_one(
+        User, user_id, populate_existing=True, with_for_update={"key_share": True}
+    )
+    if user.deleted_at:
+        raise ApiError(ErrorCode.AUTHENTICATION_REQUIRED, f"user was deleted at {user.deleted_at}")
 
 
 async def check_group_limit(db: DatabaseSession, settings: Settings, user_id: UUID) -> None:
-    statement = select(func.count()).where(
-        Profile.principal_id == user_id, Profile.status == ProfileStatus.ACTIVE
-    )
+    statement = select(func.count()).where(Profile.principal_id == user_id, IS_ACTIVE)
     group_count = (await db.scalars(statement)).one()
     if group_count >= settings.max_groups_per_user:
         raise ApiError(
@@ -108,11 +112,24 @@ async def transfer_creator_role(
     await profile_service.publish_profile(db, group, membership.profile)
 
 
+async def fill_creator_role(db: DatabaseSession, group: Group, profile: Profile) -> None:
+    """Make the first app member of a read-only group its creator, which reopens the group."""
+    if not group.is_read_only or profile.is_guest:
+        return
+    profile.role = Role.CREATOR
+    group.creator_user_id = profile.user_id
+    await invite_service.replace_invite(db, Membership(group, profile))
+    await profile_service.publish_profile(db, group, profile)
+    await publish_group(db, group)
+
+
 async def delete_group(db: DatabaseSession, membership: Membership) -> None:
     check_creator(membership.profile)
     group = membership.group
     payload = MembershipEnd(group_id=group.id, reason=MembershipEndReason.GROUP_DELETED)
-    await queue_group_event(db, group.id, MEMBERSHIP_END, payload)
+    # Incomplete profiles are included, since the group is in their list.
+    db.queue_event(MEMBERSHIP_END, payload, await list_recipients(db, group.id, IS_ACTIVE))
+    await delete_group_media(db, group.id)
     await db.delete(group)
 
 

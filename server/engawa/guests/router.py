@@ -1,12 +1,16 @@
 """Routes authorized by the device key. They use POST so that the key never appears in a URL."""
 
-from fastapi import APIRouter, Depends, Response
+from fastapi import APIRouter, Depends, Request, Response
 
 from engawa.dependencies import ClientAddress, Context, Database
-from engawa.groups.membership import build_membership_error
 from engawa.groups.schemas import GroupPage
 from engawa.guests import service
-from engawa.guests.cookies import DeviceCookie, check_same_origin, set_device_cookie
+from engawa.guests.cookies import (
+    DeviceCookie,
+    check_same_origin,
+    identify_browser,
+    set_device_cookie,
+)
 from engawa.guests.schemas import (
     DeviceCredential,
     GuestJoin,
@@ -26,17 +30,16 @@ async def join_as_guest(
     context: Context,
     address: ClientAddress,
     cookie: DeviceCookie,
+    request: Request,
     response: Response,
     body: GuestJoin,
 ) -> GuestSession:
     settings = context.settings
     await context.rate_limiter.count_request(settings.guest_join_rate, f"join:{address}")
-    device_key = cookie or body.device_key
-    session = await service.join_group(
-        db, settings, body.invite_token, body.display_name, device_key
-    )
+    browser = identify_browser(request, cookie, body.device_key)
+    session = await service.join_group(db, settings, body.invite_token, body.display_name, browser)
     await db.commit()
-    set_device_cookie(response, settings, device_key)
+    set_device_cookie(response, settings, browser)
     return session
 
 
@@ -45,15 +48,14 @@ async def create_guest_session(
     db: Database,
     context: Context,
     cookie: DeviceCookie,
+    request: Request,
     response: Response,
     body: GuestSessionCreate,
 ) -> GuestSession:
-    device_key = cookie or body.device_key
-    if device_key is None:
-        raise build_membership_error(body.group_id)
-    session = await service.restore_session(db, context.settings, body.group_id, device_key)
+    browser = identify_browser(request, cookie, body.device_key)
+    session = await service.restore_session(db, context.settings, body.group_id, browser)
     await db.commit()
-    set_device_cookie(response, context.settings, device_key)
+    set_device_cookie(response, context.settings, browser)
     return session
 
 
@@ -61,8 +63,7 @@ async def create_guest_session(
 async def list_guest_groups(
     db: Database, cookie: DeviceCookie, body: DeviceCredential
 ) -> GroupPage:
-    device_key = cookie or body.device_key
-    groups = await service.list_device_groups(db, device_key) if device_key else []
+    groups = await service.list_device_groups(db, cookie, body.device_key)
     return GroupPage(items=groups, has_more=False)
 
 
@@ -71,6 +72,5 @@ async def get_guest_membership(
     db: Database, cookie: DeviceCookie, body: GuestMembershipLookup
 ) -> InviteMembership:
     invite = await invite_service.get_invite(db, body.invite_token)
-    device = await service.find_device(db, invite.group_id, cookie or body.device_key)
-    profile = await service.get_device_profile(db, device) if device else None
+    profile = await service.find_browser_profile(db, invite.group_id, cookie, body.device_key)
     return invite_service.serialize_membership(profile)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, and_, text
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, and_, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from engawa.models import CreationTime, Model, UuidPrimaryKey
@@ -35,9 +35,13 @@ class Profile(Model):
 
     id: Mapped[UuidPrimaryKey]
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id", ondelete="CASCADE"))
-    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     guest_id: Mapped[UUID | None] = mapped_column(ForeignKey("guests.id"), unique=True)
-    principal_id: Mapped[UUID] = mapped_column(Computed("COALESCE(user_id, guest_id)"))
+    # A former profile whose user took over a guest profile in the group. It authorizes nothing.
+    is_superseded: Mapped[bool] = mapped_column(server_default=false())
+    principal_id: Mapped[UUID] = mapped_column(
+        Computed("CASE WHEN is_superseded THEN id ELSE COALESCE(user_id, guest_id) END")
+    )
     # NULL before the first profile setup and after the owner's data is deleted.
     display_name: Mapped[str | None]
     # The normalized display name. NULL while the profile is incomplete.
@@ -73,4 +77,5 @@ class Profile(Model):
         return self.avatar_path and f"/media/{self.avatar_path}"
 
 
-IS_MEMBER = and_(Profile.status == ProfileStatus.ACTIVE, Profile.name_key.is_not(None))
+IS_ACTIVE = Profile.status == ProfileStatus.ACTIVE
+IS_MEMBER = and_(IS_ACTIVE, Profile.name_key.is_not(None))

@@ -88,6 +88,15 @@ async def set_display_name(
     await publish_profile(db, group, profile)
 
 
+async def set_status(
+    db: DatabaseSession, group: Group, profile: Profile, status: ProfileStatus
+) -> None:
+    """A profile that the group has never seen stays unpublished."""
+    profile.status = status
+    if profile.revision > 0:
+        await publish_profile(db, group, profile)
+
+
 async def restore_profile(
     db: DatabaseSession, settings: Settings, group: Group, profile: Profile
 ) -> None:
@@ -97,16 +106,14 @@ async def restore_profile(
         await set_display_name(db, settings, group, profile, name)
     else:
         profile.name_key = None
-        profile.status = ProfileStatus.ACTIVE
+        await set_status(db, group, profile, ProfileStatus.ACTIVE)
 
 
 async def end_membership(
     db: DatabaseSession, group: Group, profile: Profile, status: ProfileStatus
 ) -> None:
     """Set `status` to left, removed or banned, and notify the profile's devices."""
-    profile.status = status
-    if profile.revision > 0:
-        await publish_profile(db, group, profile)
+    await set_status(db, group, profile, status)
     db.queue_event(
         MEMBERSHIP_END,
         MembershipEnd(group_id=group.id, reason=MembershipEndReason(status.value)),
@@ -119,3 +126,11 @@ async def get_profile(db: DatabaseSession, group_id: UUID, profile_id: UUID) -> 
     if profile is None or profile.group_id != group_id:
         raise ApiError(ErrorCode.PROFILE_NOT_FOUND, f"group {group_id} has no profile {profile_id}")
     return profile
+
+
+async def supersede_profile(db: DatabaseSession, group: Group, profile: Profile) -> None:
+    """Free a former or incomplete profile's user to own another profile in the group."""
+    profile.is_superseded = True
+    if profile.status is ProfileStatus.ACTIVE:
+        await set_status(db, group, profile, ProfileStatus.LEFT)
+    await db.flush()
