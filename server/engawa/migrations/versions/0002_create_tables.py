@@ -453,6 +453,7 @@ def upgrade() -> None:
         sa.Column("sequence", sa.BigInteger(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("reply_to_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
@@ -481,6 +482,20 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_messages_group_id_revision"), "messages", ["group_id", "revision"], unique=False
+    )
+    op.create_index(
+        "ix_messages_search_keys",
+        "messages",
+        [sa.literal_column("build_search_keys(group_id, search_text)")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        op.f("ix_messages_sender_profile_id_created_at"),
+        "messages",
+        ["sender_profile_id", "created_at"],
+        unique=False,
     )
     op.create_table(
         "rsvps",
@@ -689,6 +704,13 @@ def downgrade() -> None:
     op.drop_table("sessions")
     op.drop_index(op.f("ix_rsvps_profile_id"), table_name="rsvps")
     op.drop_table("rsvps")
+    op.drop_index(op.f("ix_messages_sender_profile_id_created_at"), table_name="messages")
+    op.drop_index(
+        "ix_messages_search_keys",
+        table_name="messages",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.drop_index(op.f("ix_messages_group_id_revision"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_converted_devices_profile_id"), table_name="converted_devices")
