@@ -3,8 +3,9 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
+from engawa.clock import get_current_time
 from engawa.models import Model, UuidPrimaryKey
 
 
@@ -39,5 +40,11 @@ class Meeting(Model):
     time_zone: Mapped[str]
     place: Mapped[str | None]
     note: Mapped[str | None]
+    # Unlike `revision`, this does not change with an answer.
+    edit_count: Mapped[int] = mapped_column(default=0)
+    # NULL when the reminder has been sent, or the meeting was saved too late for one.
+    reminder_due_at: Mapped[datetime | None] = mapped_column(index=True)
 
-    rsvps: Mapped[list[Rsvp]] = relationship(order_by=Rsvp.updated_at, viewonly=True, lazy="raise")
+    @property
+    def has_started(self) -> bool:
+        return self.starts_at <= get_current_time()

@@ -1,8 +1,9 @@
-"""The jobs through which other domains request push notifications."""
+"""The push notification jobs. Other domains import this module to enqueue them."""
 
 from uuid import UUID
 
 from engawa.jobs.queue import Job
+from engawa.notifications.gateway import PushContent
 from engawa.schemas import Schema
 
 
@@ -12,9 +13,9 @@ class NewMessages(Schema):
 
 class SavedMeeting(Schema):
     meeting_id: UUID
-    # The meeting's `details_revision` after the save. A later save supersedes this job.
-    details_revision: int
-    is_new: bool
+    author_profile_id: UUID
+    # The meeting's `edit_count` after the save. A later save supersedes this job.
+    edit_count: int
 
 
 class ChangedCall(Schema):
@@ -23,6 +24,17 @@ class ChangedCall(Schema):
     version: int
 
 
+class RegisteredDevice(Schema):
+    session_id: UUID
+
+
+class FailedPush(Schema):
+    profile_id: UUID
+    content: PushContent
+
+
 NOTIFY_NEW_MESSAGES = Job("notify_new_messages", NewMessages)
 NOTIFY_MEETING = Job("notify_meeting", SavedMeeting)
 NOTIFY_CALL = Job("notify_call", ChangedCall)
+REGISTER_DEVICE = Job("register_device", RegisteredDevice)
+RETRY_PUSH = Job("retry_push", FailedPush)
