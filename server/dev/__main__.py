@@ -5,7 +5,7 @@ import os
 import signal
 import subprocess
 import sys
-from contextlib import ExitStack
+from contextlib import ExitStack, suppress
 from tempfile import TemporaryDirectory
 from typing import Annotated
 
@@ -60,7 +60,7 @@ def run_server(
 ) -> None:
     # SIGTERM must unwind the stack as SIGINT does, so that the cleanup below runs.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
-    with ExitStack() as cleanup:
+    with suppress(KeyboardInterrupt), ExitStack() as cleanup:
         if temporary:
             os.environ["DATABASE_URL"] = generate_database_url()
             os.environ["MEDIA_LOCATION"] = cleanup.enter_context(TemporaryDirectory())

@@ -6,11 +6,14 @@ from importlib.metadata import version
 
 import socketio
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.staticfiles import StaticFiles
 
 from engawa.context import Adapters, AppContext
 from engawa.error_handlers import add_error_handlers
 from engawa.errors import ErrorBody
 from engawa.middleware import add_middleware
+from engawa.pages.web_client import WebClientFiles
 from engawa.realtime.server import create_socket_server
 from engawa.routers import EVENT_ROUTERS, HTTP_ROUTERS
 from engawa.settings import Settings
@@ -45,5 +48,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.context = AppContext(settings, adapters)
     app.state.socket_server = create_socket_server(app.state.context, EVENT_ROUTERS)
     app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(app.state.socket_server))
+    app.mount("/static", StaticFiles(packages=[("engawa.pages", "static")]))
+    app.router.default = GZipMiddleware(WebClientFiles(settings.web_directory), compresslevel=6)
     add_middleware(app, settings)
     return app

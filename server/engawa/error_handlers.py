@@ -4,6 +4,7 @@ from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
 
+import asyncpg
 import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -23,6 +24,21 @@ CODE_BY_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.PAYLOAD_TOO_LARGE,
 }
 
+# SQLAlchemy does not wrap the exceptions that asyncpg raises while it connects.
+OUTAGE_EXCEPTIONS: tuple[type[Exception], ...] = (
+    OSError,
+    PoolTimeoutError,
+    asyncpg.OperatorInterventionError,
+    asyncpg.PostgresConnectionError,
+    asyncpg.TooManyConnectionsError,
+)
+
+
+def is_outage(exception: Exception) -> bool:
+    if isinstance(exception, DBAPIError):
+        return exception.connection_invalidated
+    return isinstance(exception, OUTAGE_EXCEPTIONS)
+
 
 def build_validation_error(errors: Sequence[Mapping[str, Any]]) -> ApiError:
     """Describe the first of Pydantic's `errors`, without the rejected value."""
@@ -41,7 +57,7 @@ def convert_exception(exception: Exception) -> ApiError:
             return build_validation_error(exception.errors())
         case HTTPException(status_code=status, detail=detail):
             return ApiError(CODE_BY_STATUS.get(status, ErrorCode.VALIDATION_FAILED), detail)
-        case ConnectionError() | PoolTimeoutError() | DBAPIError(connection_invalidated=True):
+        case _ if is_outage(exception):
             logger.warning("dependency unavailable", error=type(exception).__name__)
             return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "a required service is unreachable")
         case _:
@@ -60,5 +76,5 @@ async def handle_exception(request: Request, exception: Exception) -> JSONRespon
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    for exception_class in (ApiError, RequestValidationError, HTTPException, Exception):
+    for exception_class in (ApiError, RequestValidationError, HTTPException):
         app.add_exception_handler(exception_class, handle_exception)

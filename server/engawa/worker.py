@@ -13,7 +13,8 @@ from engawa.routers import JOB_ROUTERS
 from engawa.schemas import SchemaT
 from engawa.settings import Settings
 
-MAX_RETRY_COUNT = 5
+# The delay doubles from 1 s, so the last retry is at most about 4 minutes after the failure.
+MAX_RETRY_COUNT = 8
 
 AdapterFactory = Callable[[Settings], Adapters]
 
@@ -62,6 +63,8 @@ def register_periodic_job(celery: Celery, runner: JobRunner, job: PeriodicJob) -
 
 def create_worker(settings: Settings, create_adapters: AdapterFactory) -> Celery:
     celery = create_celery(settings)
+    # Deadlines are in PostgreSQL, so beat needs no state file.
+    celery.conf.beat_scheduler = "celery.beat:Scheduler"
     runner = JobRunner(settings, create_adapters)
     for router in JOB_ROUTERS:
         for queued_job in router.queued_jobs:

@@ -8,10 +8,8 @@ from uuid import UUID
 from fastapi_users import BaseUserManager, FastAPIUsers, UUIDIDMixin
 from fastapi_users.authentication import AuthenticationBackend, BearerTransport, Strategy
 from fastapi_users.db import SQLAlchemyUserDatabase
-from sqlalchemy import delete
 
 from engawa.auth import sessions
-from engawa.auth.models import DeviceSession
 from engawa.database import DatabaseSession
 from engawa.dependencies import Context, Database
 from engawa.errors import ApiError, ErrorCode
@@ -32,16 +30,16 @@ class SessionStrategy(Strategy[User, UUID]):
         self, token: str | None, user_manager: BaseUserManager[User, UUID]
     ) -> User:
         caller = await sessions.authenticate_token(self._db, self._settings, token)
-        if caller.is_guest:
-            raise ApiError(ErrorCode.APP_USER_REQUIRED, "token belongs to a guest")
+        sessions.check_app_user(caller)
         return await user_manager.get(caller.principal_id)
 
     async def write_token(self, user: User) -> str:
+        if not user.is_active:
+            raise ApiError(ErrorCode.ACCOUNT_SUSPENDED, f"user {user.id} is suspended")
         return await sessions.create_user_token(self._db, self._settings, user.id)
 
     async def destroy_token(self, token: str, user: User) -> None:
-        session_id = sessions.decode_token(self._settings, token)
-        await self._db.execute(delete(DeviceSession).where(DeviceSession.id == session_id))
+        await sessions.delete_session(self._db, sessions.decode_token(self._settings, token))
 
 
 async def get_user_manager(db: Database) -> UserManager:

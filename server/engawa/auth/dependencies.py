@@ -2,13 +2,14 @@ from typing import Annotated
 
 from fastapi import Depends
 
-from engawa.auth.backend import bearer_transport, fastapi_users
+from engawa.auth.backend import SessionStrategy, bearer_transport, fastapi_users, get_strategy
 from engawa.auth.sessions import Caller, authenticate_token
 from engawa.dependencies import Context, Database
 from engawa.errors import ApiError, ErrorCode
 from engawa.users.models import User
 
 BearerToken = Annotated[str | None, Depends(bearer_transport.scheme)]
+TokenStrategy = Annotated[SessionStrategy, Depends(get_strategy)]
 
 
 async def get_caller(db: Database, context: Context, bearer_token: BearerToken) -> Caller:

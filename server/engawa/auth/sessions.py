@@ -5,9 +5,10 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, delete, func, select
 
 from engawa.auth.models import DeviceSession
+from engawa.auth.schemas import SESSION_END, SessionEnd
 from engawa.clock import get_current_time
 from engawa.database import DatabaseSession
 from engawa.errors import ApiError, ErrorCode
@@ -27,6 +28,11 @@ class Caller:
     # The user ID or the guest ID.
     principal_id: UUID
     is_guest: bool
+
+
+def check_app_user(caller: Caller) -> None:
+    if caller.is_guest:
+        raise ApiError(ErrorCode.APP_USER_REQUIRED, "token belongs to a guest")
 
 
 def compute_session_expiry() -> datetime:
@@ -83,3 +89,13 @@ async def list_session_ids(db: DatabaseSession, principal_id: UUID) -> list[UUID
         DeviceSession.principal_id == principal_id, IS_UNEXPIRED_SESSION
     )
     return list(await db.scalars(statement))
+
+
+async def end_sessions(db: DatabaseSession, *conditions: ColumnElement[bool]) -> None:
+    """Revoke the sessions that match `conditions`, and tell their open sockets."""
+    statement = delete(DeviceSession).where(*conditions).returning(DeviceSession.id)
+    db.queue_event(SESSION_END, SessionEnd(), list(await db.scalars(statement)))
+
+
+async def delete_session(db: DatabaseSession, session_id: UUID) -> None:
+    await db.execute(delete(DeviceSession).where(DeviceSession.id == session_id))

@@ -13,5 +13,10 @@ class Mail(Schema):
 SEND_MAIL = Job("send_mail", Mail)
 
 
+class MailDeliveryError(Exception):
+    """The mail server was unreachable or refused the mail."""
+
+
 class Mailer(Protocol):
-    async def send_mail(self, mail: Mail) -> None: ...
+    async def send_mail(self, mail: Mail) -> None:
+        """Deliver `mail`, or raise `MailDeliveryError`."""
