@@ -569,7 +569,7 @@ def upgrade() -> None:
     op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("uploader_profile_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_profile_id", sa.Uuid(), nullable=True),
         sa.Column("message_id", sa.Uuid(), nullable=True),
         sa.Column("position", sa.BigInteger(), nullable=False),
         sa.Column(
@@ -609,7 +609,7 @@ def upgrade() -> None:
             ["uploader_profile_id"],
             ["profiles.id"],
             name=op.f("fk_attachments_uploader_profile_id"),
-            ondelete="CASCADE",
+            ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
     )
