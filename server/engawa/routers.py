@@ -1,5 +1,6 @@
 """The HTTP routes, Socket.IO events and jobs of every domain."""
 
+from engawa.auth.events import events as auth_events
 from engawa.auth.router import router as auth_router
 from engawa.auth.tasks import jobs as auth_jobs
 from engawa.calls.events import events as calls_events
@@ -57,6 +58,7 @@ HTTP_ROUTERS = [
 ]
 
 EVENT_ROUTERS = [
+    auth_events,
     groups_events,
     transfers_events,
     messages_events,

@@ -89,6 +89,7 @@ async def backend(app, tmp_path):
     backend = Backend(app)
     yield backend
     await asyncio.gather(*(client.close_connections() for client in backend.clients))
+    await context.flush_batches()
     context.settings = default_settings
     await delete_stored_data(context)
 

@@ -28,6 +28,7 @@ class Backend:
             return result
 
     async def run_jobs(self):
+        await self.context.flush_batches()
         await self.adapters.job_queue.run_jobs(self.context)
 
     async def sign_in_user(self, email=None, is_operator=False):
