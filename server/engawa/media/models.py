@@ -24,10 +24,11 @@ class Attachment(Model):
     __table_args__ = (Index(None, "created_at", postgresql_where=text("status = 'converting'")),)
 
     id: Mapped[UuidPrimaryKey]
-    uploader_profile_id: Mapped[UUID] = mapped_column(
-        ForeignKey("profiles.id", ondelete="CASCADE"), index=True
+    # NULL after the group is deleted.
+    uploader_profile_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("profiles.id", ondelete="SET NULL"), index=True
     )
-    # NULL until a message claims the upload, and again after that message is deleted.
+    # NULL until a message claims the upload, and again once it is released.
     message_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("messages.id", ondelete="CASCADE"), index=True
     )
@@ -41,7 +42,7 @@ class Attachment(Model):
     duration_sec: Mapped[int | None]
     bytes: Mapped[int]
     created_at: Mapped[CreationTime]
-    # When its message was deleted. The row remains only while an open report names it.
+    # When its message, group or uploader was deleted. Only an open report keeps it after that.
     released_at: Mapped[datetime | None]
     conversion_started_at: Mapped[datetime | None]
     conversion_attempt_count: Mapped[int] = mapped_column(default=0)

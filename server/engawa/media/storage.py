@@ -1,9 +1,64 @@
+"""The object store: a directory, or an S3-compatible server configured by `AWS_*` variables."""
+
+import errno
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import timedelta
+from pathlib import Path
+from uuid import UUID, uuid4
+
+from obstore.exceptions import GenericError
 from obstore.store import LocalStore, ObjectStore, S3Store
 
+from engawa.errors import ApiError, ErrorCode
 from engawa.settings import Settings
+
+READ_CHUNK_BYTES = 256 * 1024
+# Each part in flight holds 5 MB of memory.
+MAX_CONCURRENT_PARTS = 2
 
 
 def create_media_store(settings: Settings) -> ObjectStore:
     if settings.media_location.startswith("s3://"):
-        return S3Store.from_url(settings.media_location)
+        # The default timeout of 30 s covers the whole body, and would cut off a slow viewer.
+        return S3Store.from_url(
+            settings.media_location,
+            client_options={"timeout": timedelta(hours=1), "read_timeout": timedelta(minutes=1)},
+        )
     return LocalStore(settings.media_location, mkdir=True)
+
+
+def generate_storage_path(group_id: UUID, suffix: str) -> str:
+    """A path is never reused, so the content at a URL never changes."""
+    return f"{group_id}/{uuid4().hex}{suffix}"
+
+
+def parse_group_id(storage_path: str) -> UUID:
+    return UUID(storage_path.partition("/")[0])
+
+
+async def put_file(store: ObjectStore, storage_path: str, source_path: Path) -> None:
+    await store.put_async(storage_path, source_path, max_concurrency=MAX_CONCURRENT_PARTS)
+
+
+def download_file(store: ObjectStore, storage_path: str, output_path: Path) -> None:
+    with output_path.open("wb") as output:
+        output.writelines(store.get(storage_path).stream(READ_CHUNK_BYTES))
+
+
+def is_storage_full(error: OSError | GenericError) -> bool:
+    if isinstance(error, OSError):
+        return error.errno in (errno.ENOSPC, errno.EDQUOT)
+    # obstore exposes the operating system's or the S3 server's error code only as text.
+    return "StorageFull" in str(error) or "QuotaExceeded" in str(error)
+
+
+@contextmanager
+def convert_storage_full_error() -> Iterator[None]:
+    """Raise `storage_full` when the object store or the temporary directory has no space."""
+    try:
+        yield
+    except (OSError, GenericError) as error:
+        if is_storage_full(error):
+            raise ApiError(ErrorCode.STORAGE_FULL, "media storage has no free space") from error
+        raise
