@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import StringConstraints
 
 from engawa.input_limits import LIMITS
+from engawa.jobs.queue import Job
 from engawa.moderation.models import ReportReason, ReportStatus
 from engawa.profiles.schemas import ProfileData
 from engawa.realtime.emitter import ServerEvent
@@ -55,4 +56,9 @@ class ReportData(Schema):
     created_at: datetime
 
 
+class ReportReference(Schema):
+    report_id: UUID
+
+
 BLOCK_UPDATE = ServerEvent("block:update", BlockUpdate)
+MAIL_OPERATORS = Job("mail_operators", ReportReference)
