@@ -5,9 +5,9 @@ import autoprefixer from 'autoprefixer';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vitest/config';
 
-const SERVER_URL = 'http://localhost:8000';
+const SERVER_URL = 'http://127.0.0.1:8000';
 const SERVER_PATH_PATTERN =
-  '^/(auth|blocks|groups|guests|invites|legal|media|meetings|messages|operator/|profiles|reports|socket\\.io|users)';
+  '^/(auth|blocks|groups|guests|invites|legal|media|meetings|messages|operator/|profiles|reports|socket\\.io|static|users)';
 
 export default defineConfig({
   plugins: [react()],
@@ -15,11 +15,6 @@ export default defineConfig({
   css: { postcss: { plugins: [tailwindcss(), autoprefixer()] } },
   // The Content Security Policy does not have to allow `data:` URLs.
   build: { assetsInlineLimit: 0 },
-  server: {
-    proxy: {
-      // The server refuses guest requests and sockets from any origin but its own.
-      [SERVER_PATH_PATTERN]: { target: SERVER_URL, ws: true, headers: { origin: SERVER_URL } },
-    },
-  },
+  server: { proxy: { [SERVER_PATH_PATTERN]: { target: SERVER_URL, ws: true } } },
   test: { environment: 'jsdom', setupFiles: 'tests/setup.ts', restoreMocks: true },
 });

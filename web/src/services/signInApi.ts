@@ -1,3 +1,8 @@
+import type {
+  AuthorizationData,
+  SignInCodeCreate,
+  SignInCodeVerification,
+} from '@engawa/core/api/generated';
 import { sendRequest } from '@engawa/core/api/http';
 import type { Language } from '@engawa/core/i18n/languages';
 
@@ -8,7 +13,7 @@ export function requestSignInCode(
   email: string,
   language: Language,
 ): Promise<void> {
-  const body = { email, codeChallenge, redirectUri, language };
+  const body: SignInCodeCreate = { email, codeChallenge, redirectUri, language };
   return sendRequest({ url: '/auth/codes', method: 'POST', body });
 }
 
@@ -16,7 +21,7 @@ export function verifySignInCode(
   { codeChallenge, state }: AuthorizationRequest,
   email: string,
   code: string,
-): Promise<{ redirectUrl: string }> {
-  const body = { email, code, codeChallenge, state };
+): Promise<AuthorizationData> {
+  const body: SignInCodeVerification = { email, code, codeChallenge, state };
   return sendRequest({ url: '/auth/codes/verify', method: 'POST', body });
 }

@@ -10,7 +10,7 @@ export function InviteCover({ invite, caption }: { invite: InvitePreview; captio
   return (
     <GroupCover name={invite.groupName} description={invite.description} minHeight={160}>
       <p className="text-bodyMedium font-medium">{caption}</p>
-      <h1 className="text-balance text-headlineLarge tracking-tight">
+      <h1 className="text-balance break-keep text-headlineLarge tracking-tight">
         <UserText>{invite.groupName}</UserText>
       </h1>
       <p className="flex items-center gap-1.5 text-bodyMedium font-medium">

@@ -31,19 +31,22 @@ export function InlineAlert({
     <div
       role={tone === 'error' ? 'alert' : 'note'}
       className={clsx(
-        'flex animate-fade gap-2.5 rounded-field px-3.5 py-3 text-start text-bodyMedium',
-        action && 'items-center',
+        'flex animate-fade flex-wrap items-center justify-end gap-2.5 rounded-field px-3.5 py-3 text-start text-bodyMedium',
         TONE_CLASSES[tone],
         className,
       )}
     >
-      <Icon aria-hidden size={20} />
-      <div className="min-w-0 grow">
-        {title && (
-          <p className={clsx('font-semibold', tone === 'neutral' && 'text-textPrimary')}>{title}</p>
-        )}
-        <p>{message}</p>
-        {children}
+      <div className="flex min-w-0 grow basis-52 gap-2.5">
+        <Icon aria-hidden size={20} />
+        <div className="min-w-0 grow">
+          {title && (
+            <p className={clsx('font-semibold', tone === 'neutral' && 'text-textPrimary')}>
+              {title}
+            </p>
+          )}
+          <p>{message}</p>
+          {children}
+        </div>
       </div>
       {action && (
         <button
