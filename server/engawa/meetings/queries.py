@@ -1,10 +1,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal_column, select
+from sqlalchemy import func, literal_column, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from engawa.database import DatabaseSession
+from engawa.database import DatabaseSession, is_in_array
 from engawa.errors import ApiError, ErrorCode
 from engawa.meetings.models import Meeting, Rsvp
 from engawa.meetings.schemas import MeetingData
@@ -20,7 +20,7 @@ MEMBER_RSVPS_JSON = (
 )
 # Built once and without ORM entities, because every group list runs it.
 MEETINGS_STATEMENT = select(Meeting.__table__, MEMBER_RSVPS_JSON.label("rsvps")).where(
-    Meeting.group_id == any_(bindparam("group_ids", type_=ARRAY(Uuid)))
+    is_in_array(Meeting.group_id, "group_ids")
 )
 
 
@@ -34,12 +34,8 @@ async def find_meeting(db: DatabaseSession, group_id: UUID) -> Meeting | None:
     return (await db.scalars(select(Meeting).filter_by(group_id=group_id))).one_or_none()
 
 
-def build_missing_meeting_error(group_id: UUID) -> ApiError:
-    return ApiError(ErrorCode.MEETING_NOT_FOUND, f"group {group_id} has no meeting")
-
-
 async def load_meeting(db: DatabaseSession, group_id: UUID) -> MeetingData:
     meeting = (await load_meetings(db, [group_id])).get(group_id)
     if meeting is None:
-        raise build_missing_meeting_error(group_id)
+        raise ApiError(ErrorCode.MEETING_NOT_FOUND, f"group {group_id} has no meeting")
     return meeting

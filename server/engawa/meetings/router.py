@@ -1,8 +1,13 @@
-from fastapi import APIRouter
+from uuid import UUID
+
+from fastapi import APIRouter, Response
 
 from engawa.dependencies import Context, Database
 from engawa.groups.dependencies import CurrentProfile, LockedMembership
+from engawa.groups.membership import get_member_profile
+from engawa.guests.file_access import FileReaderId
 from engawa.meetings import queries, service
+from engawa.meetings.calendar_file import build_calendar_file
 from engawa.meetings.schemas import MeetingData, MeetingUpdate
 
 router = APIRouter(tags=["meetings"])
@@ -26,3 +31,19 @@ async def save_meeting(
 async def clear_meeting(db: Database, membership: LockedMembership) -> None:
     await service.clear_meeting(db, membership)
     await db.commit()
+
+
+@router.get("/groups/{group_id}/meeting.ics", response_class=Response)
+async def download_meeting_calendar(
+    db: Database, context: Context, reader_id: FileReaderId, group_id: UUID
+) -> Response:
+    await get_member_profile(db, group_id, reader_id)
+    meeting = await queries.load_meeting(db, group_id)
+    return Response(
+        build_calendar_file(meeting, context.settings.public_url),
+        media_type="text/calendar",
+        headers={
+            "Content-Disposition": 'attachment; filename="meeting.ics"',
+            "Cache-Control": "no-store",
+        },
+    )
