@@ -1,0 +1,1 @@
+module.exports = require('@engawa/mobile/babel.config');

@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+
+import './src/polyfills';
+import './src/preview.css';
+import { previewServices } from './src/previewServices';
+
+registerRootComponent(() => createElement(App, { services: previewServices }));

@@ -1,0 +1,13 @@
+import type { Sharing } from '@/services/types';
+
+/** Copies shared text to the clipboard and downloads a shared file. */
+export const browserSharing: Sharing = {
+  shareText: (text) => navigator.clipboard.writeText(text),
+  shareFile: ({ uri }) => {
+    const link = document.createElement('a');
+    link.href = uri;
+    link.download = '';
+    link.click();
+    return Promise.resolve();
+  },
+};

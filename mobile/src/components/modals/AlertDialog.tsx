@@ -1,0 +1,125 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal } from 'react-native-paper';
+
+import { InlineAlert } from '@/components/feedback/InlineAlert';
+import { AppButton } from '@/components/ui/AppButton';
+import { AppText } from '@/components/ui/AppText';
+import { FadeInView } from '@/components/ui/FadeInView';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { usePresence } from '@/hooks/usePresence';
+import { playHaptic } from '@/utils/haptics';
+
+import { Overlay } from './Overlay';
+
+const MAX_HEIGHT_RATIO = 0.8;
+const WRAPPER_STYLE = { paddingHorizontal: 32 };
+const CONTAINER_STYLE = {
+  width: '100%',
+  maxWidth: 420,
+  alignSelf: 'center',
+  borderRadius: 24,
+} as const;
+
+export interface AlertDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel". Null omits the button, for a notice with a single answer. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+  /** While true, the dialog cannot be dismissed. */
+  isPending?: boolean;
+  error?: string;
+  onConfirm: () => unknown;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+function DialogContent({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  isPending,
+  error,
+  onConfirm,
+  onClose,
+  children,
+}: AlertDialogProps) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  useAnnouncement(title);
+
+  useEffect(() => {
+    if (isDestructive) {
+      playHaptic('warning');
+    }
+  }, [isDestructive]);
+
+  return (
+    <ScrollView
+      role="alertdialog"
+      alwaysBounceVertical={false}
+      className="grow-0 rounded-sheet bg-backgroundElevated"
+      contentContainerClassName="gap-2 p-6"
+      style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
+    >
+      <AppText role="heading" variant="headlineSmall">
+        {title}
+      </AppText>
+      <AppText color="textMuted">{message}</AppText>
+      {children}
+      {error ? <InlineAlert message={error} className="mt-2" /> : null}
+      <View className="mt-4 gap-2">
+        <AppButton
+          variant={isDestructive ? 'destructive' : 'filled'}
+          label={confirmLabel}
+          isPending={isPending}
+          onPress={onConfirm}
+        />
+        {cancelLabel !== null && (
+          <AppButton
+            variant="neutral"
+            label={cancelLabel ?? t('common.cancel')}
+            disabled={isPending}
+            onPress={onClose}
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+export function AlertDialog(props: AlertDialogProps) {
+  const { t } = useTranslation();
+  const openProps = usePresence(props);
+  if (!openProps) {
+    return null;
+  }
+
+  function dismissDialog() {
+    if (!props.isPending) {
+      props.onClose();
+    }
+  }
+
+  return (
+    <Overlay isOpen={props.isOpen} onClose={dismissDialog}>
+      <FadeInView style={StyleSheet.absoluteFill}>
+        <Modal
+          visible={props.isOpen}
+          overlayAccessibilityLabel={t('common.close')}
+          style={WRAPPER_STYLE}
+          contentContainerStyle={CONTAINER_STYLE}
+          onDismiss={dismissDialog}
+        >
+          <DialogContent {...openProps} />
+        </Modal>
+      </FadeInView>
+    </Overlay>
+  );
+}
