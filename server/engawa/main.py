@@ -5,7 +5,15 @@ from pathlib import Path
 from typing import Annotated
 
 from fastapi import FastAPI
-from pydantic import AfterValidator, EmailStr, Field, SecretStr, ValidationError
+from pydantic import (
+    AfterValidator,
+    EmailStr,
+    Field,
+    SecretStr,
+    ValidationError,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import SettingsConfigDict, SettingsError
 from starlette.datastructures import URL
 
@@ -54,6 +62,14 @@ class ProductionSettings(Settings):
     smtp_host: str = Field(min_length=1)
     mail_from: EmailStr = Field()
     operator_email: EmailStr
+
+    @field_validator("push_relay_secret", "turn_secret")
+    @classmethod
+    def check_service_secret(cls, secret: SecretStr | None, info: ValidationInfo) -> object:
+        url_setting = "turn_urls" if info.field_name == "turn_secret" else "push_relay_url"
+        if info.data.get(url_setting) and not secret:
+            raise ValueError(f"must be set when {url_setting.upper()} is set")
+        return secret
 
 
 def load_settings() -> Settings:

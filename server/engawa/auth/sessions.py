@@ -2,10 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, delete, func, select
+from pydantic import SecretStr
+from sqlalchemy import ColumnElement, bindparam, delete, func, select
 
 from engawa.auth.models import DeviceSession
 from engawa.auth.schemas import SESSION_END, SessionEnd
@@ -20,6 +22,12 @@ TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "engawa:session"
 
 IS_UNEXPIRED_SESSION = DeviceSession.expires_at > func.now()
+SELECT_SESSION = select(DeviceSession).where(
+    DeviceSession.id == bindparam("session_id"), IS_UNEXPIRED_SESSION
+)
+SELECT_SESSION_IDS = select(DeviceSession.id).where(
+    DeviceSession.principal_id == bindparam("principal_id"), IS_UNEXPIRED_SESSION
+)
 
 
 @dataclass(frozen=True)
@@ -39,18 +47,19 @@ def compute_session_expiry() -> datetime:
     return get_current_time() + SESSION_LIFETIME
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def encode_token(settings: Settings, session_id: UUID) -> str:
     claims = {"sub": str(session_id), "aud": TOKEN_AUDIENCE}
-    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str | None) -> UUID:
     """Return the session ID in `token`."""
-    key = load_signing_key(settings)
+    key = load_signing_key(settings.secret_key)
     try:
         claims = jwt.decode(token or "", key, [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
     except (jwt.InvalidTokenError, UnicodeEncodeError):
@@ -67,9 +76,7 @@ async def create_user_token(db: DatabaseSession, settings: Settings, user_id: UU
 
 async def authenticate_session(db: DatabaseSession, session_id: UUID) -> Caller:
     """Call this before any write: it commits when it extends the session."""
-    session = await db.scalar(
-        select(DeviceSession).where(DeviceSession.id == session_id, IS_UNEXPIRED_SESSION)
-    )
+    session = await db.scalar(SELECT_SESSION, {"session_id": session_id})
     if session is None:
         raise ApiError(ErrorCode.AUTHENTICATION_REQUIRED, "session is revoked or expired")
     caller = Caller(session.id, session.principal_id, is_guest=session.guest_id is not None)
@@ -85,10 +92,7 @@ async def authenticate_token(db: DatabaseSession, settings: Settings, token: str
 
 async def list_session_ids(db: DatabaseSession, principal_id: UUID) -> list[UUID]:
     """List the recipients of an event for one user or guest."""
-    statement = select(DeviceSession.id).where(
-        DeviceSession.principal_id == principal_id, IS_UNEXPIRED_SESSION
-    )
-    return list(await db.scalars(statement))
+    return list(await db.scalars(SELECT_SESSION_IDS, {"principal_id": principal_id}))
 
 
 async def end_sessions(db: DatabaseSession, *conditions: ColumnElement[bool]) -> None:

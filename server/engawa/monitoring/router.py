@@ -51,6 +51,5 @@ async def get_metrics(request: Request, context: Context, bearer_token: BearerTo
         )
     ):
         raise ApiError(ErrorCode.AUTHENTICATION_REQUIRED, "bearer token is not METRICS_TOKEN")
-    participants = request.app.state.socket_server.manager.get_participants("/", None)
-    SOCKET_COUNT.set(sum(1 for _ in participants))
+    SOCKET_COUNT.set(len(request.app.state.socket_server.eio.sockets))
     return Response(generate_latest(), media_type=CONTENT_TYPE_LATEST)

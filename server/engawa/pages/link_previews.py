@@ -39,7 +39,7 @@ async def render_invite_tags(
     except (ApiError, ValueError, *OUTAGE_EXCEPTIONS, DBAPIError):
         return ""
     return render_template(
-        "link_preview.html",
+        "link_preview.jinja",
         title=TITLES[language].format(group_name=preview.group_name),
         description=DESCRIPTIONS[language],
         public_url=settings.public_url,

@@ -14,10 +14,8 @@ from engawa.pages.web_client import render_app_shell
 
 READ_METHODS = ["GET", "HEAD"]
 APP_LINK_PATHS = ["/i/*", "/t/*"]
-LEGAL_TITLES = {
-    "ja": {"terms": "利用規約", "privacy": "プライバシーポリシー", "support": "サポート"},
-    "en": {"terms": "Terms of use", "privacy": "Privacy policy", "support": "Support"},
-}
+LEGAL_DOCUMENTS = ["terms", "privacy", "support"]
+LEGAL_LANGUAGES = ["ja", "en"]
 
 router = APIRouter(include_in_schema=False)
 
@@ -45,13 +43,12 @@ async def get_invite_page(
 @router.api_route("/legal/{document}/{language}", methods=READ_METHODS)
 async def get_legal_page(context: Context, document: str, language: str) -> HTMLResponse:
     settings = context.settings
-    if document not in LEGAL_TITLES.get(language, {}):
+    if document not in LEGAL_DOCUMENTS or language not in LEGAL_LANGUAGES:
         return await render_app_shell(settings.web_directory, status=HTTPStatus.NOT_FOUND)
     html = render_template(
-        f"legal/{document}.{language}.html",
+        f"legal/{document}.{language}.jinja",
         document=document,
         language=language,
-        titles=LEGAL_TITLES[language],
         operator_name=settings.operator_name,
         operator_email=settings.operator_email,
     )
