@@ -7,7 +7,7 @@ revision gapless and prevents a ban from racing with a write.
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import bindparam, select
 
 from engawa.auth.models import DeviceSession
 from engawa.auth.sessions import IS_UNEXPIRED_SESSION
@@ -17,6 +17,27 @@ from engawa.groups.models import Group
 from engawa.profiles.models import IS_MEMBER, Profile, ProfileStatus, Role
 from engawa.realtime.emitter import ServerEvent
 from engawa.schemas import SchemaT
+
+# These run on every request, and building a statement costs more CPU than executing it.
+PROFILE_SESSIONS = (
+    select(DeviceSession.id)
+    .join_from(DeviceSession, Profile, Profile.principal_id == DeviceSession.principal_id)
+    .where(IS_UNEXPIRED_SESSION)
+)
+MEMBER_SESSIONS = PROFILE_SESSIONS.where(IS_MEMBER)
+MEMBER_SESSIONS_OF_GROUP = MEMBER_SESSIONS.where(Profile.group_id == bindparam("group_id"))
+LOCKED_GROUP = (
+    select(Group)
+    .filter_by(id=bindparam("group_id"))
+    # FOR NO KEY UPDATE does not block inserts that only reference the group.
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+PROFILE_OF_PRINCIPAL = (
+    select(Profile)
+    .filter_by(group_id=bindparam("group_id"), principal_id=bindparam("principal_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -35,9 +56,7 @@ def build_membership_error(group_id: UUID, profile: Profile | None = None) -> Ap
 
 
 async def lock_group(db: DatabaseSession, group_id: UUID) -> Group:
-    # FOR NO KEY UPDATE does not block inserts that only reference the group.
-    statement = select(Group).where(Group.id == group_id).with_for_update(key_share=True)
-    group = await db.scalar(statement.execution_options(populate_existing=True))
+    group = (await db.scalars(LOCKED_GROUP, {"group_id": group_id})).one_or_none()
     if group is None:
         raise build_membership_error(group_id)
     return group
@@ -45,8 +64,8 @@ async def lock_group(db: DatabaseSession, group_id: UUID) -> Group:
 
 async def find_profile(db: DatabaseSession, group_id: UUID, principal_id: UUID) -> Profile | None:
     """Return the principal's profile, whatever its status."""
-    statement = select(Profile).filter_by(group_id=group_id, principal_id=principal_id)
-    return (await db.scalars(statement.execution_options(populate_existing=True))).one_or_none()
+    parameters = {"group_id": group_id, "principal_id": principal_id}
+    return (await db.scalars(PROFILE_OF_PRINCIPAL, parameters)).one_or_none()
 
 
 async def get_active_profile(db: DatabaseSession, group_id: UUID, principal_id: UUID) -> Profile:
@@ -81,20 +100,9 @@ def check_writable(group: Group) -> None:
         raise ApiError(ErrorCode.GROUP_READ_ONLY, f"group {group.id} has no creator")
 
 
-async def list_recipients(
-    db: DatabaseSession, group_id: UUID, condition: ColumnElement[bool]
-) -> list[UUID]:
-    """List the session IDs of the group's profiles that match `condition`."""
-    statement = (
-        select(DeviceSession.id)
-        .join(Profile, Profile.principal_id == DeviceSession.principal_id)
-        .where(Profile.group_id == group_id, condition, IS_UNEXPIRED_SESSION)
-    )
-    return list(await db.scalars(statement))
-
-
 async def queue_group_event(
     db: DatabaseSession, group_id: UUID, event: ServerEvent[SchemaT], payload: SchemaT
 ) -> None:
     """Send `event` after the commit to the members that the group has in this transaction."""
-    db.queue_event(event, payload, await list_recipients(db, group_id, IS_MEMBER))
+    session_ids = await db.scalars(MEMBER_SESSIONS_OF_GROUP, {"group_id": group_id})
+    db.queue_event(event, payload, list(session_ids))

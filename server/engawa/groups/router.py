@@ -15,6 +15,7 @@ from engawa.groups.schemas import (
     GroupData,
     GroupPage,
     GroupUpdate,
+    build_group_page,
 )
 from engawa.schemas import Counter
 
@@ -23,7 +24,7 @@ router = APIRouter(tags=["groups"])
 
 @router.get("/groups")
 async def list_groups(db: Database, caller: CurrentCaller) -> GroupPage:
-    return GroupPage(items=await summaries.list_groups(db, caller.principal_id), has_more=False)
+    return build_group_page(await summaries.list_groups(db, caller.principal_id))
 
 
 @router.post("/groups")

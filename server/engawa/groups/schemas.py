@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from engawa.clock import get_current_time
 from engawa.input_limits import LIMITS
 from engawa.meetings.schemas import MeetingData
 from engawa.messages.schemas import MessageData
@@ -54,7 +55,11 @@ class GroupData(GroupInfo):
 
 
 class GroupPage(Page[GroupData]):
-    pass
+    server_time: datetime = Field(description="Clients derive their clock offset from it.")
+
+
+def build_group_page(groups: list[GroupData]) -> GroupPage:
+    return GroupPage(items=groups, has_more=False, server_time=get_current_time())
 
 
 class GroupChanges(Schema):

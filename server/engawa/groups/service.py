@@ -4,13 +4,14 @@ from uuid import UUID, uuid5
 
 from sqlalchemy import func, select
 
+from engawa.calls.transitions import end_group_calls
 from engawa.database import DatabaseSession
 from engawa.errors import ApiError, ErrorCode
 from engawa.groups.membership import (
+    PROFILE_SESSIONS,
     Membership,
     check_creator,
     find_profile,
-    list_recipients,
     queue_group_event,
 )
 from engawa.groups.models import Group
@@ -128,7 +129,9 @@ async def delete_group(db: DatabaseSession, membership: Membership) -> None:
     group = membership.group
     payload = MembershipEnd(group_id=group.id, reason=MembershipEndReason.GROUP_DELETED)
     # Incomplete profiles are included, since the group is in their list.
-    db.queue_event(MEMBERSHIP_END, payload, await list_recipients(db, group.id, IS_ACTIVE))
+    session_ids = await db.scalars(PROFILE_SESSIONS.where(Profile.group_id == group.id, IS_ACTIVE))
+    db.queue_event(MEMBERSHIP_END, payload, list(session_ids))
+    await end_group_calls(db, group.id)
     await delete_group_media(db, group.id)
     await db.delete(group)
 

@@ -3,7 +3,7 @@
 from fastapi import APIRouter, Depends, Request, Response
 
 from engawa.dependencies import ClientAddress, Context, Database
-from engawa.groups.schemas import GroupPage
+from engawa.groups.schemas import GroupPage, build_group_page
 from engawa.guests import service
 from engawa.guests.cookies import (
     DeviceCookie,
@@ -63,8 +63,7 @@ async def create_guest_session(
 async def list_guest_groups(
     db: Database, cookie: DeviceCookie, body: DeviceCredential
 ) -> GroupPage:
-    groups = await service.list_device_groups(db, cookie, body.device_key)
-    return GroupPage(items=groups, has_more=False)
+    return build_group_page(await service.list_device_groups(db, cookie, body.device_key))
 
 
 @router.post("/membership")

@@ -25,7 +25,6 @@ async def update_profile(
     group = await lock_group(db, group_id)
     profile = await get_active_profile(db, group_id, caller.principal_id)
     await service.set_display_name(db, context.settings, group, profile, body.display_name)
-    await group_service.fill_creator_role(db, group, profile)
     await db.commit()
     return OwnProfileData.model_validate(profile)
 

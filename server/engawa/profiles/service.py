@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 
 from engawa.auth.sessions import list_session_ids
+from engawa.calls.transitions import end_profile_calls
 from engawa.clock import get_current_time
 from engawa.database import DatabaseSession
 from engawa.errors import ApiError, ErrorCode
@@ -114,6 +115,7 @@ async def end_membership(
 ) -> None:
     """Set `status` to left, removed or banned, and notify the profile's devices."""
     await set_status(db, group, profile, status)
+    await end_profile_calls(db, profile.id)
     db.queue_event(
         MEMBERSHIP_END,
         MembershipEnd(group_id=group.id, reason=MembershipEndReason(status.value)),

@@ -15,6 +15,7 @@ from engawa.guests import service as guest_service
 from engawa.guests.devices import Browser, link_device
 from engawa.guests.models import ConvertedDevice, GuestDevice
 from engawa.guests.schemas import GuestSession
+from engawa.moderation.reports import reassign_reports
 from engawa.profiles import service as profile_service
 from engawa.profiles.models import Profile
 from engawa.settings import Settings
@@ -87,6 +88,7 @@ async def convert_guest(
     profile.user_id = user_id
     profile.guest_id = None
     await profile_service.publish_profile(db, group, profile)
+    await reassign_reports(db, source.guest.id, user_id)
     await delete_converted_guest(db, source)
     await group_service.fill_creator_role(db, group, profile)
     return profile
