@@ -1,10 +1,14 @@
 """What a request, a socket event or a job needs from its process."""
 
+from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
+from functools import partial
+from typing import Any, Generic
 
 from obstore.store import ObjectStore
 
 from engawa.auth.credentials import CredentialVerifier
+from engawa.batching import Batcher, ItemT
 from engawa.database import DatabaseSession, create_engine
 from engawa.jobs.queue import JobQueue
 from engawa.mail.mailer import Mailer
@@ -25,6 +29,14 @@ class Adapters:
     push_gateway: PushGateway | None
 
 
+@dataclass(frozen=True)
+class BatchedOperation(Generic[ItemT]):
+    """Work that each API process does for many requests at once."""
+
+    handler: Callable[["AppContext", list[ItemT]], Awaitable[None]]
+    interval_seconds: float
+
+
 class AppContext:
     def __init__(self, settings: Settings, adapters: Adapters) -> None:
         self.settings = settings
@@ -32,9 +44,22 @@ class AppContext:
         self.engine = create_engine(settings)
         self.emitter = EventEmitter(settings)
         self.rate_limiter = RateLimiter(settings)
+        self._batchers: dict[BatchedOperation[Any], Batcher[Any]] = {}
 
     def open_database(self) -> DatabaseSession:
         return DatabaseSession(self.engine, self.emitter, self.adapters.job_queue)
 
+    def add_to_batch(self, operation: BatchedOperation[ItemT], item: ItemT) -> None:
+        if operation not in self._batchers:
+            handle_batch = partial(operation.handler, self)
+            self._batchers[operation] = Batcher(handle_batch, operation.interval_seconds)
+        self._batchers[operation].add_item(item)
+
+    async def flush_batches(self) -> None:
+        for batcher in list(self._batchers.values()):
+            await batcher.flush_items()
+
     async def close_connections(self) -> None:
+        await self.flush_batches()
+        await self.emitter.close_connections()
         await self.engine.dispose()

@@ -4,10 +4,25 @@ from collections.abc import Awaitable, Callable, Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import URL, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    BindParameter,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    bindparam,
+    make_url,
+)
+from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
+    AsyncEngine,
+    AsyncSession,
+    create_async_engine,
+)
 
-from engawa.jobs.queue import Job, JobQueue
+from engawa.jobs.queue import Job, JobQueue, try_enqueue_job
 from engawa.realtime.emitter import EventEmitter, ServerEvent
 from engawa.schemas import SchemaT
 from engawa.settings import Settings
@@ -27,7 +42,20 @@ def create_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         # Keeps message text and tokens out of logged exceptions.
         hide_parameters=True,
+        # Compiling a statement takes far longer than running any of ours.
+        connect_args={"server_settings": {"jit": "off"}},
     )
+
+
+def bind_ids(parameter_name: str) -> BindParameter[Sequence[UUID]]:
+    return bindparam(parameter_name, type_=ARRAY(Uuid(), dimensions=1))
+
+
+def is_in_array(
+    column: SQLColumnExpression[UUID | None], parameter_name: str
+) -> ColumnElement[bool]:
+    """Like IN, but with one prepared statement for every number of IDs."""
+    return column == any_(bind_ids(parameter_name))
 
 
 class DatabaseSession(AsyncSession):
@@ -47,12 +75,19 @@ class DatabaseSession(AsyncSession):
         )
 
     def queue_job(self, job: Job[SchemaT], payload: SchemaT) -> None:
-        self._commit_callbacks.append(partial(self._job_queue.enqueue_job, job, payload))
+        self._commit_callbacks.append(partial(try_enqueue_job, self._job_queue, job, payload))
 
     async def begin_snapshot(self) -> None:
         """Start a transaction whose statements all read one snapshot."""
         await self.rollback()
         await self.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+    async def begin_autocommit(self) -> AsyncConnection:
+        """Commit each statement by itself, which saves the round trips of BEGIN and COMMIT.
+
+        Call this before the first statement. It lasts until `commit` or `rollback`.
+        """
+        return await self.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
     async def commit(self) -> None:
         callbacks, self._commit_callbacks = self._commit_callbacks, []

@@ -20,6 +20,14 @@ logger = structlog.get_logger()
 parse_rate = cache(limits.parse)
 
 
+def build_rate_error(rate: str, reset_timestamp: float) -> ApiError:
+    return ApiError(
+        ErrorCode.RATE_LIMITED,
+        f"request rate exceeds {rate}",
+        {"retryAfterSeconds": max(1, math.ceil(reset_timestamp - time.time()))},
+    )
+
+
 class RateLimiter:
     def __init__(self, settings: Settings) -> None:
         self._limiter = FixedWindowRateLimiter(
@@ -42,8 +50,4 @@ class RateLimiter:
         except (StorageError, TimeoutError):
             logger.warning("rate limit skipped: Redis is unavailable")
             return
-        raise ApiError(
-            ErrorCode.RATE_LIMITED,
-            f"request rate exceeds {rate}",
-            {"retryAfterSeconds": max(1, math.ceil(window.reset_time - time.time()))},
-        )
+        raise build_rate_error(rate, window.reset_time)

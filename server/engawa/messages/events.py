@@ -1,4 +1,4 @@
-from engawa.messages import service
+from engawa.messages import reactions, sending, service
 from engawa.messages.schemas import (
     MESSAGE_DELETE,
     MESSAGE_EDIT,
@@ -17,10 +17,7 @@ events = EventRouter(server_events=[MESSAGE_NEW, MESSAGE_EDIT, MESSAGE_DELETE, R
 
 @events.handle_event("message:send")
 async def send_message(request: EventRequest, payload: MessageSend) -> MessageData:
-    caller = await request.get_caller()
-    message = await service.send_message(request.db, caller.principal_id, payload)
-    await request.db.commit()
-    return message
+    return await sending.send_message(request.context, request.db, request.session_id, payload)
 
 
 @events.handle_event("message:edit")
@@ -42,6 +39,8 @@ async def delete_message(request: EventRequest, payload: MessageDelete) -> Messa
 @events.handle_event("reaction:toggle")
 async def set_reaction(request: EventRequest, payload: ReactionToggle) -> MessageData:
     caller = await request.get_caller()
-    message = await service.set_reaction(request.db, caller.principal_id, payload)
+    message = await reactions.set_reaction(
+        request.db, request.context.settings, caller.principal_id, payload
+    )
     await request.db.commit()
     return message

@@ -1,12 +1,24 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam
 
 from engawa.database import DatabaseSession
 from engawa.messages.models import Message
-from engawa.messages.queries import load_messages
+from engawa.messages.queries import SELECT_MESSAGES, load_messages
 from engawa.messages.schemas import HistoryPage, HistoryQuery
 from engawa.schemas import MAX_BIGINT
+
+GROUP_MESSAGES = SELECT_MESSAGES.where(Message.group_id == bindparam("group_id"))
+OLDER_MESSAGES = (
+    GROUP_MESSAGES.where(Message.sequence < bindparam("pivot"))
+    .order_by(Message.sequence.desc())
+    .limit(bindparam("older_limit"))
+)
+NEWER_MESSAGES = (
+    GROUP_MESSAGES.where(Message.sequence >= bindparam("pivot"))
+    .order_by(Message.sequence)
+    .limit(bindparam("newer_limit"))
+)
 
 
 async def load_history(db: DatabaseSession, group_id: UUID, query: HistoryQuery) -> HistoryPage:
@@ -21,17 +33,15 @@ async def load_history(db: DatabaseSession, group_id: UUID, query: HistoryQuery)
         pivot, older_count = MAX_BIGINT, query.limit
     newer_count = query.limit - older_count
 
-    in_group = select(Message).where(Message.group_id == group_id)
-    older = await load_messages(
-        db,
-        in_group.where(Message.sequence < pivot)
-        .order_by(Message.sequence.desc())
-        .limit(older_count + 1),
-    )
-    newer = await load_messages(
-        db,
-        in_group.where(Message.sequence >= pivot).order_by(Message.sequence).limit(newer_count + 1),
-    )
+    # The extra row on each side shows whether more messages follow.
+    parameters = {
+        "group_id": group_id,
+        "pivot": pivot,
+        "older_limit": older_count + 1,
+        "newer_limit": newer_count + 1,
+    }
+    older = await load_messages(db, OLDER_MESSAGES, parameters)
+    newer = await load_messages(db, NEWER_MESSAGES, parameters)
     has_older, has_newer = len(older) > older_count, len(newer) > newer_count
     return HistoryPage(
         items=[*reversed(older[:older_count]), *newer[:newer_count]],

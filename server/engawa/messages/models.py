@@ -2,12 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, func, select
-from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, func
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
-from engawa.media.models import Attachment
 from engawa.models import CreationTime, Model, UuidPrimaryKey
-from engawa.receipts.models import ReadReceipt
+from engawa.search.folding import fold_search_text
 
 
 class DeletedBy(StrEnum):
@@ -35,9 +34,11 @@ class Message(Model):
         UniqueConstraint("group_id", "sequence"),
         UniqueConstraint("sender_profile_id", "client_id"),
         Index(None, "group_id", "revision"),
+        # Serves the rate limit.
+        Index(None, "sender_profile_id", "created_at"),
     )
 
-    id: Mapped[UuidPrimaryKey] = mapped_column()
+    id: Mapped[UuidPrimaryKey]
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id", ondelete="CASCADE"))
     sender_profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
     client_id: Mapped[UUID]
@@ -45,6 +46,8 @@ class Message(Model):
     sequence: Mapped[int]
     revision: Mapped[int]
     body: Mapped[str]
+    # The folded body. Assigning `body` sets it; an INSERT or UPDATE statement must set both.
+    search_text: Mapped[str]
     # No foreign key: a message row is deleted only with its group.
     reply_to_id: Mapped[UUID | None]
     created_at: Mapped[CreationTime]
@@ -52,16 +55,19 @@ class Message(Model):
     deleted_at: Mapped[datetime | None]
     deleted_by: Mapped[DeletedBy | None]
 
-    read_count: Mapped[int] = column_property(
-        select(func.count())
-        .where(ReadReceipt.message_id == id)
-        .correlate_except(ReadReceipt)
-        .scalar_subquery(),
-        deferred=True,
-    )
-    attachments: Mapped[list[Attachment]] = relationship(
-        order_by=Attachment.position, viewonly=True, lazy="raise"
-    )
-    reactions: Mapped[list[Reaction]] = relationship(
-        order_by=Reaction.created_at, viewonly=True, lazy="raise"
-    )
+    @validates("body")
+    def update_search_text(self, attribute_name: str, body: str) -> str:
+        self.search_text = fold_search_text(body)
+        return body
+
+
+# The first migration defines the function.
+SEARCH_KEYS = func.build_search_keys(Message.group_id, Message.search_text)
+
+Index(
+    "ix_messages_search_keys",
+    SEARCH_KEYS,
+    postgresql_using="gin",
+    # Merging the pending list would stall the send that happens to fill it.
+    postgresql_with={"fastupdate": "off"},
+)

@@ -1,17 +1,37 @@
-"""Loads messages in their wire form."""
+"""Loads messages in their wire form.
+
+Statements on frequent paths are module constants with bind parameters, because building one
+costs more CPU than running it.
+"""
 
 from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, func, select
-from sqlalchemy.orm import selectinload, undefer
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    exists,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import aliased
 
-from engawa.database import DatabaseSession
+from engawa.database import DatabaseSession, is_in_array
 from engawa.errors import ApiError, ErrorCode
-from engawa.messages.models import Message
-from engawa.messages.schemas import MessageData, QuoteData, ReactionData
+from engawa.media.models import Attachment
+from engawa.messages.models import Message, Reaction
+from engawa.messages.schemas import MessageData
 from engawa.moderation.models import Block
 from engawa.profiles.models import Profile
+from engawa.receipts.models import ReadReceipt
 
 MAX_UNREAD_COUNT = 100
 
@@ -39,42 +59,96 @@ UNREAD_MESSAGE_IDS = VISIBLE_MESSAGE_IDS.where(
 UNREAD_COUNT = select(func.count()).select_from(UNREAD_MESSAGE_IDS.subquery()).scalar_subquery()
 
 
-def serialize_quote(message: Message) -> QuoteData:
-    return QuoteData.model_validate(
-        vars(message) | {"attachment_kinds": [item.kind for item in message.attachments]}
+def select_quote_json() -> ScalarSelect[Any]:
+    quoted = aliased(Message, name="quoted")
+    attachment_kinds = (
+        select(Attachment.kind)
+        .where(Attachment.message_id == quoted.id)
+        .order_by(Attachment.position)
+        .scalar_subquery()
     )
+    quote = (
+        select(
+            quoted.id,
+            quoted.sequence,
+            quoted.revision,
+            quoted.sender_profile_id,
+            quoted.body,
+            quoted.deleted_at,
+            func.array(attachment_kinds).label("attachment_kinds"),
+        )
+        .where(quoted.id == Message.reply_to_id)
+        .correlate(Message)
+        .subquery("quote")
+    )
+    return select(func.to_json(quote.table_valued(), type_=JSON)).scalar_subquery()
 
 
-def serialize_message(message: Message, quote: QuoteData | None) -> MessageData:
-    profile_ids_by_emoji = defaultdict(list)
-    for reaction in message.reactions:
-        profile_ids_by_emoji[reaction.emoji].append(reaction.profile_id)
-    reactions = [
-        ReactionData(emoji=emoji, profile_ids=profile_ids)
-        for emoji, profile_ids in profile_ids_by_emoji.items()
-    ]
-    return MessageData.model_validate(vars(message) | {"reply_to": quote, "reactions": reactions})
+def select_reactions_json() -> ColumnElement[Any]:
+    """Emoji, and the profiles of each, are in the order they were added."""
+    profile_ids = func.array_agg(aggregate_order_by(Reaction.profile_id, Reaction.created_at))
+    reactions = (
+        select(func.json_build_object("emoji", Reaction.emoji, "profile_ids", profile_ids))
+        .where(Reaction.message_id == Message.id)
+        .group_by(Reaction.emoji)
+        .order_by(func.min(Reaction.created_at))
+    )
+    return func.to_json(func.array(reactions.scalar_subquery()), type_=JSON)
+
+
+READ_COUNT = select(func.count()).where(ReadReceipt.message_id == Message.id).scalar_subquery()
+ATTACHMENT_COUNT = select(func.count()).where(Attachment.message_id == Message.id).scalar_subquery()
+
+SELECT_MESSAGES = select(
+    Message.id,
+    Message.group_id,
+    Message.client_id,
+    Message.sequence,
+    Message.revision,
+    Message.sender_profile_id,
+    Message.body,
+    Message.created_at,
+    Message.edited_at,
+    Message.deleted_at,
+    select_quote_json().label("reply_to"),
+    select_reactions_json().label("reactions"),
+    READ_COUNT.label("read_count"),
+    ATTACHMENT_COUNT.label("attachment_count"),
+)
+MESSAGE_BY_ID = SELECT_MESSAGES.where(Message.id == bindparam("message_id"))
+ATTACHMENTS_OF_MESSAGES = (
+    select(Attachment)
+    .where(is_in_array(Attachment.message_id, "message_ids"))
+    .order_by(Attachment.position)
+    .execution_options(populate_existing=True)
+)
+
+
+async def load_attachments(
+    db: DatabaseSession, message_ids: Sequence[UUID]
+) -> defaultdict[UUID | None, list[Attachment]]:
+    attachments_by_message = defaultdict(list)
+    if message_ids:
+        for attachment in await db.scalars(ATTACHMENTS_OF_MESSAGES, {"message_ids": message_ids}):
+            attachments_by_message[attachment.message_id].append(attachment)
+    return attachments_by_message
 
 
 async def load_messages(
-    db: DatabaseSession, statement: Select[tuple[Message]]
+    db: DatabaseSession, statement: Select[Any], parameters: Mapping[str, object]
 ) -> list[MessageData]:
-    options = (
-        undefer(Message.read_count),
-        selectinload(Message.attachments),
-        selectinload(Message.reactions),
-    )
-    messages = list(
-        await db.scalars(statement.options(*options).execution_options(populate_existing=True))
-    )
-    quoted_ids = [message.reply_to_id for message in messages if message.reply_to_id]
-    quoted = await db.scalars(select(Message).where(Message.id.in_(quoted_ids)).options(*options))
-    quotes: dict[UUID | None, QuoteData] = {item.id: serialize_quote(item) for item in quoted}
-    return [serialize_message(message, quotes.get(message.reply_to_id)) for message in messages]
+    """`statement` is `SELECT_MESSAGES` with conditions, an order and a limit."""
+    result = await db.execute(statement, parameters)
+    column_names = list(result.keys())
+    rows = [dict(zip(column_names, row, strict=True)) for row in result]
+    attachments = await load_attachments(db, [row["id"] for row in rows if row["attachment_count"]])
+    return [
+        MessageData.model_validate(row | {"attachments": attachments[row["id"]]}) for row in rows
+    ]
 
 
 async def load_message(db: DatabaseSession, message_id: UUID) -> MessageData:
-    [message] = await load_messages(db, select(Message).filter_by(id=message_id))
+    [message] = await load_messages(db, MESSAGE_BY_ID, {"message_id": message_id})
     return message
 
 

@@ -1,18 +1,21 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
 from engawa.input_limits import LIMITS
 from engawa.media.models import AttachmentKind
 from engawa.media.schemas import AttachmentData
+from engawa.messages.emojis import normalize_emoji
 from engawa.realtime.emitter import ServerEvent
 from engawa.schemas import Counter, Page, Schema
 from engawa.text import Storable
 
 MessageBody = Annotated[str, StringConstraints(max_length=LIMITS.message_body_length), Storable]
-Emoji = Annotated[str, StringConstraints(min_length=1, max_length=16), Storable]
+Emoji = Annotated[
+    str, StringConstraints(min_length=1, max_length=16), AfterValidator(normalize_emoji)
+]
 
 
 class QuoteData(Schema):
@@ -65,6 +68,13 @@ class HistoryQuery(Schema):
     after_sequence: Counter | None = None
     around_sequence: Counter | None = None
     limit: int = Field(default=50, ge=1, le=200)
+
+    @model_validator(mode="after")
+    def check_single_cursor(self) -> Self:
+        cursors = [self.before_sequence, self.after_sequence, self.around_sequence]
+        if sum(cursor is not None for cursor in cursors) > 1:
+            raise ValueError("beforeSequence, afterSequence and aroundSequence are exclusive")
+        return self
 
 
 class MessageSend(Schema):

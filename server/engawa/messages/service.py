@@ -1,11 +1,12 @@
+"""Edits and deletes stored messages."""
+
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, delete, func, select, update
 
 from engawa.clock import get_current_time
-from engawa.database import DatabaseSession
+from engawa.database import DatabaseSession, is_in_array
 from engawa.errors import ApiError, ErrorCode
 from engawa.groups.membership import (
     Membership,
@@ -16,46 +17,25 @@ from engawa.groups.membership import (
 )
 from engawa.groups.models import Group
 from engawa.input_limits import LIMITS
+from engawa.media.deletion import release_message_attachments
 from engawa.messages.models import DeletedBy, Message, Reaction
 from engawa.messages.publishing import publish_message
 from engawa.messages.queries import get_message, load_message
-from engawa.messages.schemas import (
-    MESSAGE_DELETE,
-    MESSAGE_EDIT,
-    MESSAGE_NEW,
-    REACTION_TOGGLE,
-    MessageData,
-    MessageEdit,
-    MessageSend,
-    ReactionToggle,
-)
+from engawa.messages.schemas import MESSAGE_DELETE, MESSAGE_EDIT, MessageData, MessageEdit
 from engawa.text import is_blank
 
+EDIT_WINDOW = timedelta(seconds=LIMITS.edit_window_seconds)
+MAX_DELETION_EVENT_COUNT = 20
 
-async def send_message(
-    db: DatabaseSession, principal_id: UUID, request: MessageSend
-) -> MessageData:
-    membership = await lock_membership(db, request.group_id, principal_id)
-    key = {"sender_profile_id": membership.profile.id, "client_id": request.client_id}
-    if stored_id := await db.scalar(select(Message.id).filter_by(**key)):
-        return await load_message(db, stored_id)
-    check_writable(membership.group)
-    if is_blank(request.body) and not request.attachment_ids:
-        raise ApiError(ErrorCode.MESSAGE_EMPTY, "body is blank and attachmentIds is empty")
-    revision = membership.group.increment_revision()
-    message = Message(
-        **key,
-        group_id=request.group_id,
-        sequence=revision,
-        revision=revision,
-        body=request.body,
-        reply_to_id=request.reply_to_id,
-    )
-    db.add(message)
-    await db.flush()
-    message_data = await load_message(db, message.id)
-    await queue_group_event(db, request.group_id, MESSAGE_NEW, message_data)
-    return message_data
+
+def check_has_content(body: str, attachment_count: int) -> None:
+    if attachment_count == 0 and is_blank(body):
+        raise ApiError(ErrorCode.MESSAGE_EMPTY, "body is blank and the message has no attachment")
+
+
+def check_not_deleted(message: Message) -> None:
+    if message.deleted_at:
+        raise ApiError(ErrorCode.MESSAGE_DELETED, f"message {message.id} is deleted")
 
 
 async def lock_message(
@@ -63,49 +43,85 @@ async def lock_message(
 ) -> tuple[Membership, Message]:
     message = await get_message(db, message_id)
     membership = await lock_membership(db, message.group_id, principal_id)
-    await db.refresh(message)
-    return membership, message
+    # The message can change while this transaction waits for the lock.
+    return membership, await get_message(db, message_id)
 
 
 async def edit_message(
     db: DatabaseSession, principal_id: UUID, request: MessageEdit
 ) -> MessageData:
+    """An edit that changes nothing, such as a retry, returns the message as it is."""
     membership, message = await lock_message(db, principal_id, request.message_id)
     if message.sender_profile_id != membership.profile.id:
         raise ApiError(ErrorCode.SENDER_REQUIRED, f"message {message.id} has another sender")
-    if get_current_time() - message.created_at > timedelta(seconds=LIMITS.edit_window_seconds):
+    check_not_deleted(message)
+    current = await load_message(db, message.id)
+    if request.body == current.body:
+        return current
+    check_writable(membership.group)
+    if get_current_time() - message.created_at > EDIT_WINDOW:
         raise ApiError(ErrorCode.EDIT_WINDOW_EXPIRED, f"message was sent at {message.created_at}")
+    check_has_content(request.body, len(current.attachments))
     message.body = request.body
     message.edited_at = get_current_time()
     return await publish_message(db, membership.group, message, MESSAGE_EDIT)
+
+
+async def erase_messages(
+    db: DatabaseSession, group: Group, condition: ColumnElement[bool], deleted_by: DeletedBy
+) -> None:
+    """Delete the matching messages that are not deleted yet, each with its own revision.
+
+    Only the newest get an event. Clients see the gap in revisions and fetch the others.
+    """
+    revision = group.revision + func.row_number().over(order_by=Message.sequence)
+    targets = (
+        select(Message.id, revision.label("revision"))
+        .where(Message.group_id == group.id, Message.deleted_at.is_(None), condition)
+        .subquery()
+    )
+    result = await db.execute(
+        update(Message)
+        .where(Message.id == targets.c.id)
+        .values(
+            revision=targets.c.revision,
+            body="",
+            search_text="",
+            deleted_at=get_current_time(),
+            deleted_by=deleted_by,
+        )
+        .returning(Message.revision, Message.id)
+        .execution_options(synchronize_session=False)
+    )
+    message_ids = [message_id for _, message_id in sorted(result.tuples())]
+    group.revision += len(message_ids)
+    await db.execute(
+        delete(Reaction).where(is_in_array(Reaction.message_id, "message_ids")),
+        {"message_ids": message_ids},
+    )
+    await release_message_attachments(db, message_ids)
+    for message_id in message_ids[-MAX_DELETION_EVENT_COUNT:]:
+        await queue_group_event(db, group.id, MESSAGE_DELETE, await load_message(db, message_id))
 
 
 async def erase_message(
     db: DatabaseSession, group: Group, message: Message, deleted_by: DeletedBy
 ) -> MessageData:
     """Delete without authorizing. Needs the group's row lock."""
-    message.body = ""
-    message.deleted_at = get_current_time()
-    message.deleted_by = deleted_by
-    await db.execute(delete(Reaction).filter_by(message_id=message.id))
-    return await publish_message(db, group, message, MESSAGE_DELETE)
+    await erase_messages(db, group, Message.id == message.id, deleted_by)
+    await db.refresh(message)
+    return await load_message(db, message.id)
+
+
+async def erase_profile_messages(db: DatabaseSession, group: Group, profile_id: UUID) -> None:
+    """Delete on the creator's behalf, without authorizing. Needs the group's row lock."""
+    await erase_messages(db, group, Message.sender_profile_id == profile_id, DeletedBy.CREATOR)
 
 
 async def delete_message(db: DatabaseSession, principal_id: UUID, message_id: UUID) -> MessageData:
+    """Senders can delete their messages in a read-only group too."""
     membership, message = await lock_message(db, principal_id, message_id)
     if message.sender_profile_id == membership.profile.id:
         return await erase_message(db, membership.group, message, DeletedBy.SENDER)
     check_creator(membership.profile)
     return await erase_message(db, membership.group, message, DeletedBy.CREATOR)
-
-
-async def set_reaction(
-    db: DatabaseSession, principal_id: UUID, request: ReactionToggle
-) -> MessageData:
-    membership, message = await lock_message(db, principal_id, request.message_id)
-    key = {"message_id": message.id, "profile_id": membership.profile.id, "emoji": request.emoji}
-    if request.is_active:
-        await db.execute(insert(Reaction).values(key).on_conflict_do_nothing())
-    else:
-        await db.execute(delete(Reaction).filter_by(**key))
-    return await publish_message(db, membership.group, message, REACTION_TOGGLE)

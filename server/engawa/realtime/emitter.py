@@ -1,4 +1,4 @@
-"""Sends server events to sockets. Each socket is in one room, named after its session."""
+"""Sends server events to the sockets of sessions, in this process and in the others."""
 
 import asyncio
 from collections.abc import Sequence
@@ -6,15 +6,15 @@ from dataclasses import dataclass
 from typing import Generic
 from uuid import UUID
 
+import engineio
 import socketio
-import structlog
 
+from engawa.batching import Batcher
+from engawa.realtime.relay import Delivery, EventRelay
 from engawa.schemas import SchemaT
 from engawa.settings import Settings
 
-PUBLISH_TIMEOUT_SECONDS = 0.25
-
-logger = structlog.get_logger()
+RELAY_INTERVAL_SECONDS = 0.01
 
 
 @dataclass(frozen=True)
@@ -23,29 +23,66 @@ class ServerEvent(Generic[SchemaT]):
     payload_type: type[SchemaT]
 
 
-def get_session_room(session_id: UUID) -> str:
-    return session_id.hex
+@dataclass(frozen=True)
+class SocketAddress:
+    server: engineio.AsyncServer
+    engineio_sid: str
 
 
 class EventEmitter:
+    """Replaces `AsyncServer.emit`, which starts one task per recipient and waits for Redis."""
+
     def __init__(self, settings: Settings) -> None:
-        self.manager = socketio.AsyncRedisManager(
-            settings.redis_url,
-            channel=f"{settings.redis_prefix}:socketio",
-            # redis-py's default timeout ends an idle subscription.
-            redis_options={"socket_timeout": None},
-        )
+        self._relay = EventRelay(settings)
+        self._relay_batcher = Batcher(self._relay.publish_deliveries, RELAY_INTERVAL_SECONDS)
+        self._listener: asyncio.Task[None] | None = None
+        self._sockets_by_session: dict[str, list[SocketAddress]] = {}
+
+    def start_listener(self) -> None:
+        """Deliver the events of other processes. Only a process with sockets calls this."""
+        self._listener = asyncio.create_task(self._deliver_relayed_events())
+
+    def add_socket(self, session_id: UUID, socket: SocketAddress) -> None:
+        self._sockets_by_session.setdefault(str(session_id), []).append(socket)
+
+    def remove_socket(self, session_id: UUID, socket: SocketAddress) -> None:
+        sockets = self._sockets_by_session[str(session_id)]
+        sockets.remove(socket)
+        if not sockets:
+            del self._sockets_by_session[str(session_id)]
 
     async def emit_event(
         self, event: ServerEvent[SchemaT], payload: SchemaT, session_ids: Sequence[UUID]
     ) -> None:
         """Deliver at most once. Clients recover a lost event by revision."""
-        # python-socketio sends to every socket when the list of rooms is empty.
-        if not session_ids:
-            return
-        rooms = [get_session_room(session_id) for session_id in session_ids]
-        try:
-            async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-                await self.manager.emit(event.name, payload.model_dump(mode="json"), "/", rooms)
-        except TimeoutError:
-            logger.warning("event publish timed out", event_name=event.name)
+        packet = socketio.packet.Packet(
+            socketio.packet.EVENT, [event.name, payload.model_dump(mode="json")], binary=False
+        )
+        delivery = Delivery(packet.encode(), [str(session_id) for session_id in session_ids])
+        self._relay_batcher.add_item(delivery)
+        await self._send_to_local_sockets(delivery)
+        # A worker's event loop stops between jobs, so it cannot publish in the background.
+        if self._listener is None:
+            await self._relay_batcher.flush_items()
+
+    async def close_connections(self) -> None:
+        if self._listener:
+            self._listener.cancel()
+            await asyncio.wait([self._listener])
+        await self._relay_batcher.flush_items()
+        await self._relay.close_connections()
+
+    async def _deliver_relayed_events(self) -> None:
+        async for delivery in self._relay.receive_deliveries():
+            await self._send_to_local_sockets(delivery)
+
+    async def _send_to_local_sockets(self, delivery: Delivery) -> None:
+        packet = engineio.packet.Packet(engineio.packet.MESSAGE, delivery.packet)
+        # A copy, since sending to a socket whose ping has timed out removes that socket.
+        sockets = [
+            socket
+            for session_id in delivery.session_ids
+            for socket in self._sockets_by_session.get(session_id, ())
+        ]
+        for socket in sockets:
+            await socket.server.send_packet(socket.engineio_sid, packet)

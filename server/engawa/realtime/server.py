@@ -1,6 +1,7 @@
 """The Socket.IO server: handshake authentication and event dispatch."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from functools import partial
 from typing import Any
 from uuid import UUID
@@ -11,9 +12,29 @@ from pydantic import ValidationError
 from engawa.auth.sessions import authenticate_token
 from engawa.context import AppContext
 from engawa.error_handlers import build_validation_error, convert_exception
-from engawa.realtime.emitter import get_session_room
+from engawa.errors import ApiError, ErrorCode
+from engawa.realtime.emitter import SocketAddress
 from engawa.realtime.routing import ClientEvent, EventRequest, EventRouter
 from engawa.schemas import Schema
+
+# Each event runs in its own task, so this bounds the memory and connections one socket can hold.
+MAX_PENDING_EVENT_COUNT = 100
+
+
+@dataclass
+class ConnectedSocket:
+    session_id: UUID
+    address: SocketAddress
+    pending_event_count: int = 0
+
+
+def check_pending_event_count(socket: ConnectedSocket) -> None:
+    if socket.pending_event_count > MAX_PENDING_EVENT_COUNT:
+        raise ApiError(
+            ErrorCode.RATE_LIMITED,
+            f"socket has more than {MAX_PENDING_EVENT_COUNT} unacknowledged events",
+            {"retryAfterSeconds": 1},
+        )
 
 
 def parse_payload(event: ClientEvent, arguments: Sequence[object]) -> Schema:
@@ -27,7 +48,7 @@ class SocketDispatcher:
     def __init__(self, context: AppContext, server: socketio.AsyncServer) -> None:
         self._context = context
         self._server = server
-        self._session_id_by_sid: dict[str, UUID] = {}
+        self._socket_by_sid: dict[str, ConnectedSocket] = {}
 
     async def handle_connect(self, sid: str, environ: object, auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
@@ -41,23 +62,33 @@ class SocketDispatcher:
             raise socketio.exceptions.ConnectionRefusedError(
                 body.code.value, body.model_dump(mode="json")
             ) from None
-        await self._server.enter_room(sid, get_session_room(caller.session_id))
-        self._session_id_by_sid[sid] = caller.session_id
+        address = SocketAddress(self._server.eio, self._server.manager.eio_sid_from_sid(sid, "/"))
+        self._socket_by_sid[sid] = ConnectedSocket(caller.session_id, address)
+        self._context.emitter.add_socket(caller.session_id, address)
 
     async def handle_disconnect(self, sid: str, reason: str) -> None:
-        self._session_id_by_sid.pop(sid, None)
+        if socket := self._socket_by_sid.pop(sid, None):
+            self._context.emitter.remove_socket(socket.session_id, socket.address)
 
     async def handle_event(
         self, event: ClientEvent, sid: str, *arguments: object
-    ) -> dict[str, Any]:
+    ) -> dict[str, Any] | None:
         """Return the acknowledgement. python-socketio sends none when a handler raises."""
+        socket = self._socket_by_sid.get(sid)
+        # The socket can close between the arrival of its event and the start of this task.
+        if socket is None:
+            return None
+        socket.pending_event_count += 1
         try:
+            check_pending_event_count(socket)
             payload = parse_payload(event, arguments)
             async with self._context.open_database() as db:
-                request = EventRequest(self._context, db, self._session_id_by_sid[sid])
+                request = EventRequest(self._context, db, socket.session_id)
                 result = await event.handler(request, payload)
         except Exception as exception:
             return {"error": convert_exception(exception).body.model_dump(mode="json")}
+        finally:
+            socket.pending_event_count -= 1
         return {"data": result and result.model_dump(mode="json")}
 
 
@@ -66,7 +97,6 @@ def create_socket_server(
 ) -> socketio.AsyncServer:
     server = socketio.AsyncServer(
         async_mode="asgi",
-        client_manager=context.emitter.manager,
         transports=["websocket"],
         # The handshake is authorized by a token, never by a cookie, so any origin is safe.
         cors_allowed_origins="*",

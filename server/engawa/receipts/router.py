@@ -7,7 +7,6 @@ from engawa.auth.dependencies import CurrentCaller
 from engawa.dependencies import Database
 from engawa.groups.dependencies import CurrentProfile
 from engawa.groups.membership import get_member_profile
-from engawa.messages.models import Message
 from engawa.messages.queries import get_message
 from engawa.receipts import service
 from engawa.receipts.schemas import ReadCounts, ReadCursorUpdate, ReceiptPage
@@ -30,8 +29,7 @@ async def list_read_counts(
     first_sequence: Annotated[Counter, Query(alias="firstSequence")],
     last_sequence: Annotated[Counter, Query(alias="lastSequence")],
 ) -> ReadCounts:
-    in_range = Message.sequence.between(first_sequence, last_sequence)
-    return await service.load_read_counts(db, profile.group_id, in_range)
+    return await service.load_read_counts(db, profile.group_id, first_sequence, last_sequence)
 
 
 @router.put("/groups/{group_id}/read-cursor", status_code=204)

@@ -1,58 +1,46 @@
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, func, select, update
 
 from engawa.auth.sessions import list_session_ids
 from engawa.database import DatabaseSession
-from engawa.groups.membership import queue_group_event
 from engawa.groups.models import Group
 from engawa.input_limits import LIMITS
 from engawa.messages.models import Message
+from engawa.messages.queries import READ_COUNT
 from engawa.profiles.models import Profile
 from engawa.receipts.models import ReadReceipt
 from engawa.receipts.schemas import (
     READ_CURSOR_UPDATE,
-    RECEIPT_READ,
     ReadCount,
     ReadCounts,
     ReadCursorData,
     ReceiptData,
 )
 
+READ_COUNTS_IN_RANGE = (
+    select(Message.id, READ_COUNT)
+    .where(
+        Message.group_id == bindparam("group_id"),
+        Message.sequence.between(bindparam("first_sequence"), bindparam("last_sequence")),
+    )
+    .order_by(Message.sequence.desc())
+    .limit(LIMITS.receipt_batch_size)
+)
+
 
 async def load_read_counts(
-    db: DatabaseSession, group_id: UUID, condition: ColumnElement[bool]
+    db: DatabaseSession, group_id: UUID, first_sequence: int, last_sequence: int
 ) -> ReadCounts:
-    rows = await db.execute(
-        select(Message.id, Message.read_count)
-        .where(Message.group_id == group_id, condition)
-        .order_by(Message.sequence.desc())
-        .limit(LIMITS.receipt_batch_size)
-    )
+    """A range with more than `receipt_batch_size` messages yields its newest ones."""
+    parameters = {
+        "group_id": group_id,
+        "first_sequence": first_sequence,
+        "last_sequence": last_sequence,
+    }
+    rows = await db.execute(READ_COUNTS_IN_RANGE, parameters)
     counts = [ReadCount(message_id=message_id, read_count=count) for message_id, count in rows]
     return ReadCounts(group_id=group_id, counts=counts)
-
-
-async def record_receipts(
-    db: DatabaseSession, reader: Profile, message_ids: Sequence[UUID]
-) -> None:
-    readable_messages = select(Message.id, literal(reader.id), func.now()).where(
-        Message.id.in_(message_ids),
-        Message.group_id == reader.group_id,
-        Message.sender_profile_id != reader.id,
-    )
-    statement = (
-        insert(ReadReceipt)
-        .from_select(["message_id", "profile_id", "read_at"], readable_messages)
-        .on_conflict_do_nothing()
-        .returning(ReadReceipt.message_id)
-    )
-    inserted_ids = list(await db.scalars(statement))
-    if inserted_ids:
-        counts = await load_read_counts(db, reader.group_id, Message.id.in_(inserted_ids))
-        await queue_group_event(db, reader.group_id, RECEIPT_READ, counts)
 
 
 async def list_receipts(db: DatabaseSession, message_id: UUID) -> list[ReceiptData]:
