@@ -21,7 +21,7 @@ async def list_browser_groups(browser):
     page = read_json(
         await browser.http.post("/guests/groups", json={"deviceKey": browser.device_key})
     )
-    return [group["name"] for group in page["items"]]
+    return sorted(group["name"] for group in page["items"])
 
 
 async def regenerate_device_key(guest):

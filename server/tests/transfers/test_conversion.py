@@ -75,7 +75,7 @@ async def test_guest_credentials_stop_working(guest, transfer, user):
     assert read_error_code(await guest.http.get(guest.group_path)) == "authentication_required"
 
 
-async def test_browser_learns_the_reason_before_its_session_ends(guest, transfer, user):
+async def test_browser_learns_the_reason_by_the_time_its_session_ends(guest, transfer, user):
     socket = await guest.connect_socket()
 
     await accept_transfer(user, transfer)
