@@ -6,5 +6,8 @@ import { App } from '@/App';
 import './src/polyfills';
 import './src/preview.css';
 import { previewServices } from './src/previewServices';
+import { applyTestLogin } from './src/testLogin';
 
-registerRootComponent(() => createElement(App, { services: previewServices }));
+void applyTestLogin(previewServices).finally(() => {
+  registerRootComponent(() => createElement(App, { services: previewServices }));
+});

@@ -6,10 +6,10 @@ import { BUNDLED_TABLES } from '@engawa/core/i18n/bundledTables';
 import { createI18n } from '@engawa/core/i18n/createI18n';
 import { useState } from 'react';
 
+import { AccountProvider } from '@/account/AccountProvider';
 import { AppProviders } from '@/AppProviders';
 import { useDeviceLanguage } from '@/hooks/useDeviceLanguage';
-import { NavigationRoot } from '@/navigation/NavigationRoot';
-import { LaunchScreen } from '@/screens/LaunchScreen';
+import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/types';
 
 export function App({ services }: { services: Services }) {
@@ -18,9 +18,9 @@ export function App({ services }: { services: Services }) {
 
   return (
     <AppProviders services={services} i18n={i18n}>
-      <NavigationRoot>
-        <LaunchScreen />
-      </NavigationRoot>
+      <AccountProvider>
+        <RootNavigator />
+      </AccountProvider>
     </AppProviders>
   );
 }

@@ -14,6 +14,7 @@ import { Synchronizer } from '../sync/Synchronizer';
 import type { AppDispatch, ClientContext } from './context';
 import { createPersistedReducer, type PersistenceOptions } from './persistence';
 import type { RootState } from './reducer';
+import { recordStorageFailure } from './storageSlice';
 
 export type ClientOptions = PersistenceOptions &
   Pick<ClientContext, 'apiUrl' | 'token' | 'createUuid' | 'mediaFiles'>;
@@ -27,7 +28,10 @@ function createStore(options: ClientOptions) {
     ClientContext
   >({ extra: context });
   const store = configureStore({
-    reducer: createPersistedReducer(options),
+    reducer: createPersistedReducer(
+      options,
+      (): void => void store.dispatch(recordStorageFailure()),
+    ),
     // The two checks would visit every cached message on every action.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

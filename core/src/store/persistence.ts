@@ -40,11 +40,13 @@ export interface PersistenceOptions {
   /** The user ID or the guest's profile ID. No stored state is shared between two accounts. */
   accountId: string;
   storage: KeyValueStorage;
-  /** Called when a draft or the outbox could not be written. */
-  onStorageError: () => void;
 }
 
-export function createPersistedReducer({ accountId, storage, onStorageError }: PersistenceOptions) {
+/** `onStorageError` is called when a draft or the outbox could not be written. */
+export function createPersistedReducer(
+  { accountId, storage }: PersistenceOptions,
+  onStorageError: () => void,
+) {
   const persistSlice = <State>(
     key: string,
     reducer: Reducer<State>,

@@ -8,6 +8,7 @@ import { draftsSlice } from '../drafts/draftsSlice';
 import { groupsSlice } from '../groups/groupsSlice';
 import { outboxSlice } from '../outbox/outboxSlice';
 import { connectionSlice } from '../realtime/connectionSlice';
+import { storageSlice } from './storageSlice';
 
 export const reducers = {
   api: api.reducer,
@@ -18,6 +19,7 @@ export const reducers = {
   groups: groupsSlice.reducer,
   outbox: outboxSlice.reducer,
   pendingChanges: pendingChangesSlice.reducer,
+  storage: storageSlice.reducer,
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;

@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 
+import { AccountContext } from '@/account/AccountContext';
 import { useServices } from '@/services/ServicesContext';
 
 interface MediaSource {
@@ -10,11 +11,14 @@ interface MediaSource {
 /** Returns the expo-image or expo-video source of a server-relative `url` or of a local file URI. */
 export function useMediaSource(url: string | null | undefined): MediaSource | null {
   const { apiUrl } = useServices();
+  const state = useContext(AccountContext)?.state;
+  const token = state?.status === 'signedIn' ? state.account.token : null;
 
   return useMemo(() => {
     if (!url) {
       return null;
     }
-    return url.startsWith('/') ? { uri: `${apiUrl}${url}` } : { uri: url };
-  }, [apiUrl, url]);
+    const headers = token ? { Authorization: `Bearer ${token}` } : undefined;
+    return url.startsWith('/') ? { uri: `${apiUrl}${url}`, headers } : { uri: url };
+  }, [apiUrl, token, url]);
 }

@@ -1,5 +1,6 @@
 import { apiUrl } from './apiUrl';
 import { crashReporter } from './crashReporter';
+import { mediaFiles } from './mediaFiles';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -8,6 +9,7 @@ import type { Services } from './types';
 export const deviceServices: Services = {
   apiUrl,
   crashReporter,
+  mediaFiles,
   permissions,
   secureStorage,
   sharing,

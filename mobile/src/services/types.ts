@@ -1,3 +1,5 @@
+import type { MediaFiles } from '@engawa/core/media/localMedia';
+
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
@@ -29,6 +31,7 @@ export interface Services {
   /** The origin of the server, without a trailing slash. */
   apiUrl: string;
   crashReporter: CrashReporter;
+  mediaFiles: MediaFiles;
   permissions: Permissions;
   secureStorage: SecureStorage;
   sharing: Sharing;
