@@ -14,8 +14,8 @@ test.each(['light', 'dark'] as const)('a colour class resolves to its %s token',
   act(() => colorScheme.set(scheme));
 
   expect(screen.getByText('Sample')).toHaveStyle({
-    backgroundColor: THEME_COLORS[scheme].backgroundBase,
-    color: THEME_COLORS[scheme].textMuted,
+    backgroundColor: THEME_COLORS[scheme].backgroundBase.toLowerCase(),
+    color: THEME_COLORS[scheme].textMuted.toLowerCase(),
   });
 });
 
