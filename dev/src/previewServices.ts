@@ -1,6 +1,11 @@
 import type { Services } from '@/services/types';
 
-import { browserMediaFiles } from './browserMediaFiles';
+import { previewAccountServices } from './account/previewAccountServices';
+import { previewCallServices } from './call/previewCallServices';
+import { previewInviteServices } from './invite/previewInviteServices';
+import { previewMediaServices } from './media/previewMediaServices';
+import { previewMeetingServices } from './meeting/previewMeetingServices';
+import { previewNotificationServices } from './notification/previewNotificationServices';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserSharing } from './browserSharing';
 import { createFakePermissions } from './fakePermissions';
@@ -9,8 +14,13 @@ import { readPersistentParameter } from './queryParameters';
 export const previewServices: Services = {
   apiUrl: readPersistentParameter('api') ?? 'http://localhost:8000',
   crashReporter: { reportError: console.error },
-  mediaFiles: browserMediaFiles,
   permissions: createFakePermissions(readPersistentParameter('deny')?.split(',') ?? []),
   secureStorage: browserSecureStorage,
   sharing: browserSharing,
+  ...previewAccountServices,
+  ...previewCallServices,
+  ...previewInviteServices,
+  ...previewMediaServices,
+  ...previewMeetingServices,
+  ...previewNotificationServices,
 };

@@ -31,6 +31,8 @@ export const baseConfig = defineConfig({
     viewport: PHONE_VIEWPORT,
     timezoneId: 'Asia/Tokyo',
     actionTimeout: 20_000,
+    // A service worker's requests bypass `page.route`. A test can allow it in `openBrowser`.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

@@ -1,6 +1,11 @@
 import { apiUrl } from './apiUrl';
 import { crashReporter } from './crashReporter';
-import { mediaFiles } from './mediaFiles';
+import { deviceAccountServices } from './account/deviceAccountServices';
+import { deviceCallServices } from './call/deviceCallServices';
+import { deviceInviteServices } from './invite/deviceInviteServices';
+import { deviceMediaServices } from './media/deviceMediaServices';
+import { deviceMeetingServices } from './meeting/deviceMeetingServices';
+import { deviceNotificationServices } from './notification/deviceNotificationServices';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -9,8 +14,13 @@ import type { Services } from './types';
 export const deviceServices: Services = {
   apiUrl,
   crashReporter,
-  mediaFiles,
   permissions,
   secureStorage,
   sharing,
+  ...deviceAccountServices,
+  ...deviceCallServices,
+  ...deviceInviteServices,
+  ...deviceMediaServices,
+  ...deviceMeetingServices,
+  ...deviceNotificationServices,
 };

@@ -1,4 +1,9 @@
-import type { MediaFiles } from '@engawa/core/media/localMedia';
+import type { AccountServices } from './account/types';
+import type { CallServices } from './call/types';
+import type { InviteServices } from './invite/types';
+import type { MediaServices } from './media/types';
+import type { MeetingServices } from './meeting/types';
+import type { NotificationServices } from './notification/types';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -27,11 +32,17 @@ export interface CrashReporter {
 }
 
 /** What the app needs from its device. The entry point passes an implementation to `App`. */
-export interface Services {
+export interface Services
+  extends
+    AccountServices,
+    CallServices,
+    InviteServices,
+    MediaServices,
+    MeetingServices,
+    NotificationServices {
   /** The origin of the server, without a trailing slash. */
   apiUrl: string;
   crashReporter: CrashReporter;
-  mediaFiles: MediaFiles;
   permissions: Permissions;
   secureStorage: SecureStorage;
   sharing: Sharing;

@@ -1,5 +1,12 @@
 import type { PermissionKind, PermissionStatus, Services } from '@/services/types';
 
+import { createFakeAccountServices } from './fakeAccountServices';
+import { createFakeCallServices } from './fakeCallServices';
+import { createFakeInviteServices } from './fakeInviteServices';
+import { createFakeMediaServices } from './fakeMediaServices';
+import { createFakeMeetingServices } from './fakeMeetingServices';
+import { createFakeNotificationServices } from './fakeNotificationServices';
+
 /** Grants every permission until a test changes `statuses`. */
 function createFakePermissions() {
   const statuses: Partial<Record<PermissionKind, PermissionStatus>> = {};
@@ -28,10 +35,15 @@ export function createFakeServices<Overrides extends Partial<Services>>(
   return {
     apiUrl: 'https://engawa.invalid',
     crashReporter: { reportError: jest.fn() },
-    mediaFiles: { uploadFile: jest.fn(), deleteFile: jest.fn() },
     permissions: createFakePermissions(),
     secureStorage: createFakeSecureStorage(),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    ...createFakeAccountServices(),
+    ...createFakeCallServices(),
+    ...createFakeInviteServices(),
+    ...createFakeMediaServices(),
+    ...createFakeMeetingServices(),
+    ...createFakeNotificationServices(),
     ...overrides,
   };
 }
