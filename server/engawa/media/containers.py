@@ -30,6 +30,12 @@ class VideoSource:
     def streams(self) -> list[av.VideoStream | av.AudioStream]:
         return [self.video, self.audio] if self.audio else [self.video]
 
+    def decode_next_frame(self) -> av.VideoFrame:
+        frame = next(self.container.decode(self.video), None)
+        if frame is None:
+            raise ValueError("video stream has no decodable frame")
+        return frame
+
     def get_display_size(self, frame: av.VideoFrame) -> tuple[int, int]:
         """Return the size of `frame` in square pixels, before rotation. No side is enlarged."""
         pixel_ratio = float(self.video.sample_aspect_ratio or 1)

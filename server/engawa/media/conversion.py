@@ -22,7 +22,7 @@ from engawa.media.schemas import CONVERT_VIDEO, VideoConversion
 from engawa.media.staging import stage_files
 from engawa.media.storage import convert_storage_full_error, download_file, parse_group_id
 from engawa.media.transcoding import transcode_video
-from engawa.media.videos import decode_first_frame
+from engawa.media.videos import render_first_frame
 
 TRANSCODING_TIMEOUT = timedelta(minutes=20)
 # After this long, the worker that started a conversion is assumed to have stopped.
@@ -93,7 +93,7 @@ def write_converted_file(
     with convert_storage_full_error():
         transcode_video(source_path, output_path, TRANSCODING_TIMEOUT.total_seconds())
     with output_path.open("rb") as file, open_video(file) as converted:
-        return decode_first_frame(converted).size
+        return render_first_frame(converted).size
 
 
 async def attempt_conversion(context: AppContext, attachment: Attachment, directory: Path) -> None:

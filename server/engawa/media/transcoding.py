@@ -27,7 +27,7 @@ def compute_output_size(width: int, height: int) -> tuple[int, int]:
 
 def add_h264_stream(output: OutputContainer, source: VideoSource) -> av.VideoStream:
     """Configure the stream from the first frame of `source`, which this consumes."""
-    frame = next(source.container.decode(source.video))
+    frame = source.decode_next_frame()
     # The rate only guides the encoder: frames keep their timestamps.
     stream = output.add_stream("libx264", rate=30, options=H264_OPTIONS)
     stream.set_display_matrix(get_display_matrix(frame))

@@ -40,11 +40,9 @@ def apply_display_matrix(image: Image.Image, matrix: tuple[int, ...]) -> Image.I
     return ImageOps.flip(image) if y_scale < 0 else image
 
 
-def decode_first_frame(source: VideoSource) -> Image.Image:
+def render_first_frame(source: VideoSource) -> Image.Image:
     """Return the frame as a player shows it."""
-    frame = next(source.container.decode(source.video), None)
-    if frame is None:
-        raise ApiError(ErrorCode.MEDIA_CORRUPT, "video stream has no frame")
+    frame = source.decode_next_frame()
     width, height = source.get_display_size(frame)
     image = frame.to_image(width=width, height=height)
     matrix = get_display_matrix(frame)
@@ -117,7 +115,7 @@ def process_video(settings: Settings, file: BinaryIO, output_directory: Path) ->
         raise ApiError(ErrorCode.MEDIA_CORRUPT, "video is truncated inside a top-level box")
     try:
         with open_video(file) as source:
-            first_frame = decode_first_frame(source)
+            first_frame = render_first_frame(source)
         with open_video(file) as source, convert_storage_full_error():
             is_ready = is_playable(source)
             format_name = "mp4" if is_ready else source.format_name
