@@ -1,6 +1,7 @@
 """Builds each member's own view of their groups."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Result, bindparam, select
@@ -31,10 +32,14 @@ async def load_profiles(db: DatabaseSession, ids: Sequence[UUID]) -> dict[UUID, 
     return {profile.id: ProfileData.model_validate(profile) for profile in profiles}
 
 
+def get_activity_time(group: GroupData) -> datetime:
+    return group.last_message.created_at if group.last_message else group.current_profile.joined_at
+
+
 async def build_groups(
     db: DatabaseSession, summaries: Result[tuple[Group, Profile, UUID, int]]
 ) -> list[GroupData]:
-    """An incomplete profile gets no message and no meeting."""
+    """The most recently active group is first. An incomplete profile gets no message or meeting."""
     rows = summaries.tuples().all()
     message_id_by_group = {
         group.id: message_id for group, profile, message_id, _ in rows if profile.is_complete
@@ -55,7 +60,8 @@ async def build_groups(
             meeting=meeting_by_group.get(group.id),
         )
 
-    return [build_group(group, profile, count) for group, profile, _, count in rows]
+    groups = [build_group(group, profile, count) for group, profile, _, count in rows]
+    return sorted(groups, key=get_activity_time, reverse=True)
 
 
 async def load_groups(db: DatabaseSession, *conditions: ColumnElement[bool]) -> list[GroupData]:
@@ -64,15 +70,8 @@ async def load_groups(db: DatabaseSession, *conditions: ColumnElement[bool]) -> 
 
 
 async def list_groups(db: DatabaseSession, principal_id: UUID) -> list[GroupData]:
-    """List the principal's groups, most recently active first."""
     summaries = await db.execute(SUMMARIES_OF_PRINCIPAL, {"principal_id": principal_id})
-    return sorted(
-        await build_groups(db, summaries),
-        key=lambda group: (
-            group.last_message.created_at if group.last_message else group.current_profile.joined_at
-        ),
-        reverse=True,
-    )
+    return await build_groups(db, summaries)
 
 
 async def get_group(db: DatabaseSession, group_id: UUID, principal_id: UUID) -> GroupData:

@@ -25,20 +25,15 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from engawa.auth.models import DeviceSession
-from engawa.auth.sessions import IS_UNEXPIRED_SESSION
+from engawa.groups.membership import MEMBER_SESSIONS
 from engawa.groups.models import Group
 from engawa.messages.models import Message
-from engawa.profiles.models import IS_MEMBER, Profile
+from engawa.profiles.models import Profile
 
 # SQLAlchemy reserves the column names of an INSERT, so these parameters have a prefix.
 GROUP_ID = bindparam("new_group_id", type_=Uuid())
 CLIENT_ID = bindparam("new_client_id", type_=Uuid())
 
-MEMBER_SESSIONS = (
-    select(DeviceSession.id)
-    .join_from(DeviceSession, Profile, Profile.principal_id == DeviceSession.principal_id)
-    .where(IS_MEMBER, IS_UNEXPIRED_SESSION)
-)
 RECIPIENTS = MEMBER_SESSIONS.where(Profile.group_id == GROUP_ID)
 
 

@@ -15,8 +15,7 @@ from sqlalchemy.dialects.postgresql import insert
 from engawa.auth.models import DeviceSession
 from engawa.context import AppContext, BatchedOperation
 from engawa.database import DatabaseSession, bind_ids, is_in_array
-from engawa.groups.membership import queue_group_event
-from engawa.messages.insertion import MEMBER_SESSIONS
+from engawa.groups.membership import MEMBER_SESSIONS, queue_group_event
 from engawa.messages.models import Message
 from engawa.messages.queries import READ_COUNT
 from engawa.profiles.models import Profile

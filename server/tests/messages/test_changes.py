@@ -1,6 +1,7 @@
 from engawa.groups import changes
 from tests.support.clients import read_error_code
-from tests.support.messages import get_bodies, get_revision, leave_group, request_edit
+from tests.support.memberships import leave_group
+from tests.support.messages import get_bodies, get_revision, request_edit
 
 
 async def get_changes(client, after_revision):

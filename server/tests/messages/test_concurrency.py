@@ -4,22 +4,16 @@ from uuid import UUID, uuid4
 
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
-from sqlalchemy import text
 
 from engawa.groups.membership import lock_group
 from engawa.profiles.models import ProfileStatus
 from engawa.profiles.service import end_membership, get_profile
-from tests.support.clients import TIMEOUT_SECONDS
+from tests.support.memberships import wait_for_blocked_request
 from tests.support.messages import (
     request_deletion,
     request_edit,
     request_reaction,
     request_send,
-)
-
-WAITING_STATEMENT_COUNT = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
 )
 
 OPERATIONS = {
@@ -42,9 +36,7 @@ async def ban_during_send(backend, target):
         profile = await get_profile(db, group.id, UUID(target.profile_id))
         await end_membership(db, group, profile, ProfileStatus.BANNED)
         yield
-        async with asyncio.timeout(TIMEOUT_SECONDS):
-            while not (await backend.execute_statement(WAITING_STATEMENT_COUNT)).scalar():
-                continue
+        await wait_for_blocked_request(backend)
         await db.commit()
 
 

@@ -2,9 +2,9 @@ from datetime import timedelta
 from uuid import uuid4
 
 from tests.support.media import upload_photo
+from tests.support.memberships import leave_group
 from tests.support.messages import (
     backdate_message,
-    leave_group,
     make_group_read_only,
     request_deletion,
     request_edit,

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.clients import read_error_code
-from tests.support.messages import get_bodies, leave_group, list_messages
+from tests.support.memberships import leave_group
+from tests.support.messages import get_bodies, list_messages
 
 
 @pytest.mark.parametrize(

@@ -1,5 +1,5 @@
 from engawa.messages.queries import MAX_UNREAD_COUNT
-from tests.support.clients import read_json
+from tests.support.memberships import add_incomplete_member
 from tests.support.messages import block_member, request_deletion
 
 
@@ -66,8 +66,7 @@ async def test_unread_count_stops_at_its_limit(creator, guest):
 
 async def test_incomplete_profile_gets_no_preview(backend, creator):
     await creator.send_message()
-    user = await backend.sign_in_user()
-    read_json(await user.http.post(f"/invites/{await creator.get_invite_token()}/accept"))
+    user = await add_incomplete_member(backend, creator)
 
     group = await get_listed_group(user)
 

@@ -1,8 +1,8 @@
 import pytest
 
+from tests.support.memberships import leave_group
 from tests.support.messages import (
     get_revision,
-    leave_group,
     make_group_read_only,
     request_deletion,
     request_reaction,

@@ -6,10 +6,10 @@ import pytest
 
 from engawa.notifications.jobs import NOTIFY_NEW_MESSAGES, NewMessages
 from tests.support.media import upload_photo
+from tests.support.memberships import add_incomplete_member, leave_group
 from tests.support.messages import (
     backdate_message,
     get_revision,
-    leave_group,
     list_messages,
     make_group_read_only,
     request_send,
@@ -130,9 +130,7 @@ async def test_former_member_cannot_send(member):
 
 
 async def test_incomplete_profile_cannot_send(backend, creator):
-    user = await backend.sign_in_user()
-    response = await user.http.post(f"/invites/{await creator.get_invite_token()}/accept")
-    user.profile = response.json()["currentProfile"]
+    user = await add_incomplete_member(backend, creator)
 
     assert (await request_send(user))["error"]["code"] == "profile_incomplete"
 

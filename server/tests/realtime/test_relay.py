@@ -4,7 +4,8 @@ from engawa.context import AppContext
 from engawa.groups.membership import queue_group_event
 from engawa.realtime import relay
 from engawa.receipts.schemas import RECEIPT_READ, ReadCounts
-from tests.support.messages import get_bodies, leave_group, request_send
+from tests.support.memberships import leave_group
+from tests.support.messages import get_bodies, request_send
 
 
 async def test_members_on_two_servers_receive_each_message_once(

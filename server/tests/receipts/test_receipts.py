@@ -2,7 +2,8 @@ import asyncio
 from uuid import uuid4
 
 from tests.support.clients import read_error_code
-from tests.support.messages import get_revision, leave_group, list_messages, request_receipts
+from tests.support.memberships import leave_group
+from tests.support.messages import get_revision, list_messages, request_receipts
 
 
 async def list_receipts(client, message):

@@ -5,10 +5,10 @@ from hypothesis import strategies as st
 from engawa.search import service
 from engawa.search.folding import fold_search_text
 from tests.support.clients import read_error_code
+from tests.support.memberships import leave_group
 from tests.support.messages import (
     block_member,
     get_bodies,
-    leave_group,
     request_deletion,
     request_edit,
 )

@@ -50,10 +50,6 @@ async def block_member(blocker, blocked):
     (await blocker.http.put(f"/blocks/{blocked.profile_id}")).raise_for_status()
 
 
-async def leave_group(client):
-    (await client.http.delete(f"{client.group_path}/profile")).raise_for_status()
-
-
 async def backdate_message(backend, message, age):
     statement = update(Message).filter_by(id=message["id"])
     await backend.execute_statement(statement.values(created_at=Message.created_at - age))
