@@ -1,0 +1,2 @@
+/** The emoji offered above a message's menu. */
+export const QUICK_REACTIONS = ['👍', '❤️', '😂', '😮', '🙏', '🎉'];
