@@ -1,0 +1,74 @@
+import type { TFunction } from 'i18next';
+
+import type { AttachmentKind, GroupData } from '../api/generated';
+import type { Draft } from '../drafts/draftsSlice';
+import type { OutboxEntry } from '../outbox/outboxSlice';
+import { getProfileName } from '../profiles/names';
+import { isBlank } from '../text/characters';
+
+/** The second line of a group's row in a list. */
+export interface GroupPreview {
+  kind: 'setup' | 'failed' | 'draft' | 'message' | 'notice';
+  /** The sender or the sending state. */
+  prefix?: string;
+  attachmentKind?: AttachmentKind;
+  text: string;
+}
+
+export interface PreviewSources {
+  group: Pick<GroupData, 'currentProfile' | 'lastMessage' | 'lastMessageSender'>;
+  draft: Draft;
+  unsentEntry: OutboxEntry | undefined;
+}
+
+interface MessageContent {
+  body: string;
+  attachments: { kind: AttachmentKind }[];
+}
+
+function describeAttachments(t: TFunction, kinds: AttachmentKind[]): string {
+  const count = kinds.length;
+  if (!kinds.includes('video')) return t('groups.preview.photos', { count });
+  if (!kinds.includes('photo')) return t('groups.preview.videos', { count });
+  return t('groups.preview.mixedMedia', { count });
+}
+
+function describeContent(t: TFunction, { body, attachments }: MessageContent) {
+  const kinds = attachments.map(({ kind }) => kind);
+  return {
+    attachmentKind: kinds[0],
+    text: isBlank(body) ? describeAttachments(t, kinds) : body.replace(/\s+/g, ' ').trim(),
+  };
+}
+
+/** What needs the user's attention takes precedence over the last message. */
+export function getGroupPreview(
+  t: TFunction,
+  { group, draft, unsentEntry }: PreviewSources,
+): GroupPreview {
+  const { currentProfile, lastMessage, lastMessageSender } = group;
+  if (!currentProfile.isMember) {
+    return { kind: 'setup', text: t('groups.preview.setupRequired') };
+  }
+  if (unsentEntry?.error) {
+    const prefix = t('groups.preview.failed');
+    return { kind: 'failed', prefix, ...describeContent(t, unsentEntry) };
+  }
+  if (!isBlank(draft.body) || draft.attachments.length > 0) {
+    return { kind: 'draft', prefix: t('groups.preview.draft'), ...describeContent(t, draft) };
+  }
+  if (unsentEntry) {
+    const prefix = t('groups.preview.queued');
+    return { kind: 'message', prefix, ...describeContent(t, unsentEntry) };
+  }
+  if (!lastMessage) {
+    return { kind: 'notice', text: t('groups.preview.empty') };
+  }
+  if (lastMessage.deletedAt) {
+    return { kind: 'notice', text: t('groups.preview.deleted') };
+  }
+  const isOwn = lastMessage.senderProfileId === currentProfile.id;
+  const name = isOwn ? t('common.you') : getProfileName(t, lastMessageSender);
+  const prefix = name ? t('groups.preview.sender', { name }) : undefined;
+  return { kind: 'message', prefix, ...describeContent(t, lastMessage) };
+}

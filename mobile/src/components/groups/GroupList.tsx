@@ -1,0 +1,53 @@
+import type { GroupData } from '@engawa/core/api/generated';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { useThemeColors } from '@/theme/useThemeColors';
+
+import { GroupListItem } from './GroupListItem';
+
+// By default the list would scroll to hide a group that a new message moves to the top.
+const CONTENT_POSITION_OPTIONS = { disabled: true };
+
+interface GroupListProps {
+  groups: GroupData[];
+  onRefresh: () => Promise<void>;
+}
+
+function renderGroup({ item }: { item: GroupData }) {
+  return <GroupListItem group={item} />;
+}
+
+export function GroupList({ groups, onRefresh }: GroupListProps) {
+  const colors = useThemeColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<GroupData>>(null);
+  useScrollToTop(listRef);
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={groups}
+      keyExtractor={(group) => group.id}
+      renderItem={renderGroup}
+      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          tintColor={colors.textMuted}
+          colors={[colors.primaryForeground]}
+          progressBackgroundColor={colors.backgroundElevated}
+          onRefresh={() => void refreshList()}
+        />
+      }
+    />
+  );
+}
