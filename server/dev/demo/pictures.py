@@ -1,4 +1,4 @@
-"""Draws the demo's photos and avatars. The subject is centered, since an avatar is a square crop."""
+"""Draws the demo photos and avatars. Subjects are centered, since an avatar is a square crop."""
 
 import math
 from functools import cache

@@ -1,4 +1,4 @@
-"""A browser's credentials: `device_key` stands for `localStorage`, `http.cookies` for its cookie."""
+"""Browser credentials: `device_key` stands for `localStorage`, `http.cookies` for the cookie."""
 
 import hashlib
 import json
