@@ -20,10 +20,15 @@ MAX_CONCURRENT_PARTS = 2
 
 def create_media_store(settings: Settings) -> ObjectStore:
     if settings.media_location.startswith("s3://"):
-        # The default timeout of 30 s covers the whole body, and would cut off a slow viewer.
         return S3Store.from_url(
             settings.media_location,
-            client_options={"timeout": timedelta(hours=1), "read_timeout": timedelta(minutes=1)},
+            client_options={
+                # The scheme of AWS_ENDPOINT_URL decides whether TLS is used.
+                "allow_http": True,
+                # The default of 30 s covers the whole body, and would cut off a slow viewer.
+                "timeout": timedelta(hours=1),
+                "read_timeout": timedelta(minutes=1),
+            },
         )
     return LocalStore(settings.media_location, mkdir=True)
 

@@ -31,7 +31,6 @@ def s3_store(backend, s3_endpoint, monkeypatch):
     monkeypatch.setenv("AWS_SECRET_ACCESS_KEY", "test")
     monkeypatch.setenv("AWS_ENDPOINT_URL", s3_endpoint)
     monkeypatch.setenv("AWS_REGION", "us-east-1")
-    monkeypatch.setenv("AWS_ALLOW_HTTP", "true")
     bucket = uuid4().hex
     httpx.put(f"{s3_endpoint}/{bucket}", timeout=60).raise_for_status()
     backend.settings.media_location = f"s3://{bucket}/media"
