@@ -16,6 +16,10 @@ export const blocksSlice = createSlice({
     builder.addMatcher(api.endpoints.listBlocks.matchFulfilled, (state, { payload }) => {
       state.items = payload.items;
     });
+    builder.addMatcher(api.endpoints.unblockProfile.matchFulfilled, (state, { meta }) => {
+      const { profileId } = meta.arg.originalArgs;
+      state.items = state.items.filter((block) => block.profile.id !== profileId);
+    });
   },
   selectors: {
     selectBlocks: (state) => state.items,

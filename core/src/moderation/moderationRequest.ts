@@ -1,8 +1,8 @@
 import type { MessageData, ProfileData } from '../api/generated';
 
-/** An action chosen in a message's menu or a member's sheet, before its confirmation. */
+/** An action on a profile that was chosen in a menu or a list, before its confirmation. */
 export interface ModerationRequest {
-  action: 'report' | 'block' | 'remove' | 'ban';
+  action: 'report' | 'block' | 'remove' | 'ban' | 'unban';
   profile: ProfileData;
   message?: MessageData;
 }

@@ -1,0 +1,21 @@
+import type { ModerationRequest } from '@engawa/core/moderation/moderationRequest';
+import { lazy, Suspense } from 'react';
+
+const BlockDialog = lazy(() => import('./BlockDialog'));
+const ReportDialog = lazy(() => import('./ReportDialog'));
+
+interface ModerationFlowProps {
+  request: ModerationRequest | null;
+  /** Called when the request is completed or cancelled. It must set `request` to null. */
+  onClose: () => void;
+}
+
+/** Shows the report form or the block confirmation. A guest has no other moderation action. */
+export function ModerationFlow({ request, onClose }: ModerationFlowProps) {
+  return (
+    <Suspense>
+      {request?.action === 'report' && <ReportDialog request={request} onClose={onClose} />}
+      {request?.action === 'block' && <BlockDialog profile={request.profile} onClose={onClose} />}
+    </Suspense>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ProfileData } from '@engawa/core/api/generated';
+import { useUnblock } from '@engawa/core/blocks/useUnblock';
+import { useTranslation } from 'react-i18next';
+
+import { useSnackbar } from '@/components/ui/Snackbar';
+
+export function useUnblockWithSnackbar(profile: ProfileData) {
+  const { t } = useTranslation();
+  const { showSnackbar } = useSnackbar();
+  return useUnblock(profile, ({ undoUnblock, ...notice }) => {
+    const action = undoUnblock && { label: t('moderation.undo'), onClick: undoUnblock };
+    showSnackbar({ ...notice, action });
+  });
+}
