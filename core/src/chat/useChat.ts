@@ -51,6 +51,7 @@ export function useChat(group: GroupData) {
   );
   const [isPositioned, setIsPositioned] = useState(() => !chat || !needsPage(chat, initialRequest));
   const [paging, setPaging] = useState<PagingState | null>(null);
+  const [windowKey, setWindowKey] = useState(0);
   const activeRequests = useRef(new Set<PageRequest>());
 
   /** Resolves with whether the requested messages are loaded. A failure is kept in `paging`. */
@@ -68,6 +69,9 @@ export function useChat(group: GroupData) {
       const error = await response.then(() => null, toAppError);
       activeRequests.current.delete(request);
       setPaging(error && { request, error });
+      if (!error && request !== 'older' && request !== 'newer') {
+        setWindowKey((key) => key + 1);
+      }
       return !error;
     },
     [dispatch, groupId],
@@ -83,6 +87,8 @@ export function useChat(group: GroupData) {
     rows: useChatRows(groupId, unreadMarker),
     /** False until `rows` contains the position at which the list opens. */
     isPositioned,
+    /** Changes when a page replaces the loaded messages instead of extending them. */
+    windowKey,
     hasOlder: chat?.hasOlder ?? false,
     hasNewer: chat?.hasNewer ?? false,
     paging,

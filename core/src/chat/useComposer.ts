@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { MessageData } from '../api/generated';
 import { selectDraft, updateDraft } from '../drafts/draftsSlice';
 import { useErrorText } from '../i18n/errorText';
+import { selectPreparingCount } from '../media/attachmentsSlice';
 import { sendDraft } from '../outbox/sendDraft';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { countCodePoints, isBlank } from '../text/characters';
 import { getFieldRules } from '../text/fields';
 import { editMessage } from './messageChanges';
+import { buildQuote } from './messageWindow';
+import { selectMessage } from './selectMessage';
 
 const COUNTER_THRESHOLD = 3800;
 
@@ -31,6 +34,10 @@ export function useComposer({ groupId, editedMessage, setEditedMessage }: Compos
   const getErrorText = useErrorText();
   const dispatch = useAppDispatch();
   const draft = useAppSelector((state) => selectDraft(state, groupId));
+  const isPreparingMedia = useAppSelector((state) => selectPreparingCount(state, groupId) > 0);
+  const quotedMessage = useAppSelector(
+    (state) => draft.replyTo && selectMessage(state, groupId, draft.replyTo.id),
+  );
   const [lastEdit, setLastEdit] = useState<EditState | null>(null);
 
   const edit = lastEdit?.message === editedMessage ? lastEdit : null;
@@ -38,7 +45,9 @@ export function useComposer({ groupId, editedMessage, setEditedMessage }: Compos
   const characterCount = countCodePoints(body);
   const validationText = getFieldRules(t, 'messageBody').validate(body);
   const hasContent = !isBlank(body) || (editedMessage ?? draft).attachments.length > 0;
-  const canSubmit = hasContent && !validationText;
+  const canSubmit = hasContent && !validationText && (editedMessage !== null || !isPreparingMedia);
+  // The original can be edited or deleted while the reply is being written.
+  const quote = quotedMessage ? buildQuote(quotedMessage) : draft.replyTo;
 
   const setBody = (text: string) => {
     if (editedMessage) {
@@ -74,7 +83,7 @@ export function useComposer({ groupId, editedMessage, setEditedMessage }: Compos
 
   return {
     body,
-    replyTo: editedMessage ? null : draft.replyTo,
+    replyTo: editedMessage ? null : quote,
     /** Null while the text is far from the limit. */
     characterCount: characterCount >= COUNTER_THRESHOLD ? characterCount : null,
     errorText: validationText ?? (edit?.error ? getErrorText(edit.error) : undefined),

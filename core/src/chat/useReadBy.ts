@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 
 import { type MessageData, type ProfileData, useListReceiptsQuery } from '../api/generated';
 import { useAppSelector } from '../store/hooks';
-import { selectChat, selectProfiles } from './chatsSlice';
+import { selectProfiles } from './chatsSlice';
+import { selectMessage } from './selectMessage';
 
 export interface Reader {
   profile: ProfileData;
@@ -12,9 +13,7 @@ export interface Reader {
 /** The live list of a message's readers. Mount it once per message. */
 export function useReadBy({ id: messageId, groupId, senderProfileId }: MessageData) {
   const profiles = useAppSelector((state) => selectProfiles(state, groupId));
-  const readCount = useAppSelector(
-    (state) => selectChat(state, groupId)?.messages.find(({ id }) => id === messageId)?.readCount,
-  );
+  const readCount = useAppSelector((state) => selectMessage(state, groupId, messageId)?.readCount);
   // `readCount` is only part of the cache key, so that each new count fetches the list again.
   const query = { messageId, readCount };
   const { data, error, isFetching, refetch } = useListReceiptsQuery(query);

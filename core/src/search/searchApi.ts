@@ -8,7 +8,7 @@ export const { useSearchPagesInfiniteQuery } = api.injectEndpoints({
     searchPages: build.infiniteQuery<MessagePage, SearchQuery, number | null>({
       query: ({ queryArg: { groupId, q }, pageParam }) => ({
         url: `/groups/${groupId}/search`,
-        params: { q, beforeSequence: pageParam ?? undefined },
+        params: { q, beforeSequence: pageParam },
       }),
       infiniteQueryOptions: {
         initialPageParam: null,

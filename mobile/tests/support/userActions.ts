@@ -1,5 +1,18 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function openMessageMenu(messageText: string | RegExp) {
+  await fireEventAsync(await screen.findByText(messageText), 'longPress');
+}
+
+export async function typeMessage(text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText('Message'), text);
+}
+
+export async function submitMessage(text: string) {
+  await typeMessage(text);
+  await pressButton('Send');
 }
