@@ -8,19 +8,25 @@ import { useState } from 'react';
 
 import { AccountProvider } from '@/account/AccountProvider';
 import { AppProviders } from '@/AppProviders';
-import { useDeviceLanguage } from '@/hooks/useDeviceLanguage';
+import { getDeviceLanguage } from '@/hooks/useDeviceLanguage';
+import { LanguageProvider } from '@/language/LanguageProvider';
+import { PendingLinkProvider } from '@/links/PendingLinkProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/types';
 
 export function App({ services }: { services: Services }) {
-  const deviceLanguage = useDeviceLanguage();
-  const [i18n] = useState(() => createI18n(deviceLanguage, BUNDLED_TABLES));
+  const [i18n] = useState(() => createI18n(getDeviceLanguage(), BUNDLED_TABLES));
 
+  // Links are received outside the error boundary, whose reset would reopen the initial URL.
   return (
-    <AppProviders services={services} i18n={i18n}>
-      <AccountProvider>
-        <RootNavigator />
-      </AccountProvider>
-    </AppProviders>
+    <PendingLinkProvider services={services}>
+      <AppProviders services={services} i18n={i18n}>
+        <LanguageProvider i18n={i18n}>
+          <AccountProvider>
+            <RootNavigator />
+          </AccountProvider>
+        </LanguageProvider>
+      </AppProviders>
+    </PendingLinkProvider>
   );
 }

@@ -5,9 +5,11 @@ import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import type { Account } from './accountStorage';
 
+export type SignOutReason = 'sessionExpired' | 'accountDeleted';
+
 export type AccountState =
   | { status: 'loading' }
-  | { status: 'signedOut'; isSessionExpired: boolean }
+  | { status: 'signedOut'; reason?: SignOutReason }
   | { status: 'signedIn'; account: Account; client: Client };
 
 export interface AccountControls {
@@ -15,7 +17,7 @@ export interface AccountControls {
   /** Stores the account and starts its client. */
   openAccount: (account: Account) => Promise<void>;
   /** Deletes the account's token and data from this device. It sends no request. */
-  eraseAccount: () => Promise<void>;
+  eraseAccount: (reason?: SignOutReason) => Promise<void>;
 }
 
 export const AccountContext = createContext<AccountControls | null>(null);

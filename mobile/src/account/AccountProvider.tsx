@@ -9,8 +9,9 @@ import type { Services } from '@/services/types';
 
 import { AccountContext, type AccountControls, type AccountState } from './AccountContext';
 import { type Account, deleteAccountRecord, readAccount, writeAccount } from './accountStorage';
+import { useRevocationRetry } from './useRevocationRetry';
 
-const SIGNED_OUT: AccountState = { status: 'signedOut', isSessionExpired: false };
+const SIGNED_OUT: AccountState = { status: 'signedOut' };
 
 async function startAccount(services: Services, account: Account): Promise<AccountState> {
   const client = await startClient({
@@ -28,6 +29,7 @@ export function AccountProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const [state, setState] = useState<AccountState>({ status: 'loading' });
   const client = state.status === 'signedIn' ? state.client : null;
+  useRevocationRetry();
 
   useEffect(() => {
     readAccount(services.secureStorage)
@@ -49,7 +51,7 @@ export function AccountProvider({ children }: { children: ReactNode }) {
       if (selectIsSessionEnded(client.store.getState())) {
         unsubscribe();
         deleteAccountRecord(services.secureStorage).catch(services.crashReporter.reportError);
-        setState({ status: 'signedOut', isSessionExpired: true });
+        setState({ status: 'signedOut', reason: 'sessionExpired' });
       }
     });
     return () => {
@@ -65,9 +67,9 @@ export function AccountProvider({ children }: { children: ReactNode }) {
         await writeAccount(services.secureStorage, account);
         setState(await startAccount(services, account));
       },
-      eraseAccount: async () => {
+      eraseAccount: async (reason) => {
         await deleteAccountRecord(services.secureStorage);
-        setState(SIGNED_OUT);
+        setState({ status: 'signedOut', reason });
         await client?.eraseStoredData();
       },
     }),

@@ -1,6 +1,18 @@
 import { type Language, resolveLanguage } from '@engawa/core/i18n/languages';
-import { useLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
+export function getDeviceLanguage(): Language {
+  return resolveLanguage(getLocales().map((locale) => locale.languageTag));
+}
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** Read again on each return to the foreground: Android does not restart the app on a change. */
 export function useDeviceLanguage(): Language {
-  return resolveLanguage(useLocales().map((locale) => locale.languageTag));
+  return useSyncExternalStore(subscribeToAppState, getDeviceLanguage);
 }

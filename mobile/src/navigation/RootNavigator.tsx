@@ -5,6 +5,8 @@ import { CallHost } from '@/components/call/CallHost';
 import { NotificationHandler } from '@/components/notifications/NotificationHandler';
 import { useDeviceStatus } from '@/hooks/useDeviceStatus';
 import { useStorageWarning } from '@/hooks/useStorageWarning';
+import { useLanguageUpload } from '@/language/useLanguageUpload';
+import { usePendingLinkNavigation } from '@/links/usePendingLinkNavigation';
 import { LaunchScreen } from '@/screens/LaunchScreen';
 
 import { NavigationRoot } from './NavigationRoot';
@@ -14,6 +16,8 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 function SignedInContent() {
   useDeviceStatus();
   useStorageWarning();
+  useLanguageUpload();
+  usePendingLinkNavigation();
 
   return (
     <CallHost>

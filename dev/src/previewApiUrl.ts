@@ -1,0 +1,3 @@
+import { readPersistentParameter } from './queryParameters';
+
+export const previewApiUrl = readPersistentParameter('api') ?? 'http://localhost:8000';

@@ -1,0 +1,11 @@
+import { Linking } from 'react-native';
+
+import type { IncomingUrls } from './types';
+
+export const incomingUrls: IncomingUrls = {
+  getInitialUrl: () => Linking.getInitialURL(),
+  addListener: (listener) => {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};
