@@ -18,3 +18,8 @@ body > div[style*='safe-area-inset-top'] {
 #root * {
   scrollbar-width: none;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+#root textarea {
+  field-sizing: content;
+}

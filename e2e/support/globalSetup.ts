@@ -14,9 +14,14 @@ export default async function setUpEnvironment() {
   const webDirectory = path.join(outputDirectory, 'web');
   await runInWorkspace('web', ['vite', 'build', '--outDir', webDirectory]);
 
-  const server = await startServer({ hasJobs: true, env: { WEB_DIRECTORY: webDirectory } });
   const previewServer = await startPreviewServer(path.join(outputDirectory, 'preview'));
-  writeEnvironment({ server, previewUrl: process.env.PREVIEW_URL ?? previewServer.url });
+  const previewUrl = process.env.PREVIEW_URL ?? previewServer.url;
+  const env = {
+    WEB_DIRECTORY: webDirectory,
+    SIGN_IN_REDIRECT_URIS: JSON.stringify(['engawa://sign-in', previewUrl]),
+  };
+  const server = await startServer({ hasJobs: true, env });
+  writeEnvironment({ server, previewUrl });
 
   return async () => {
     previewServer.stop();

@@ -1,15 +1,15 @@
-import { execFile, execSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile, execSync } from 'node:child_process';
+import { mkdtempSync, openSync, readFileSync, rmSync } from 'node:fs';
+import { devNull, tmpdir } from 'node:os';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
-import { appendFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 
 import { findFreePort } from './network';
 import { waitUntil } from './polling';
+import { startListeningProcess } from './processes';
 
-const STARTUP_TIMEOUT_MS = 120_000;
+/** Relative to the server's directory. */
+export const PYTHON_PATH = '.venv/bin/python';
 
 /** Plain data, so that a global setup can pass it to test processes as JSON. */
 export interface ServerInfo {
@@ -36,51 +36,48 @@ export function getServerDirectory(): string {
   return path.join(execSync('git rev-parse --show-toplevel').toString().trim(), 'server');
 }
 
-async function isListening(url: string): Promise<boolean> {
-  return fetch(`${url}/health`).then(
-    () => true,
-    () => false,
-  );
+/** Runs `python -m` with `args` in the server's directory, and waits until it listens on `port`. */
+export async function startPythonServer(
+  args: string[],
+  port: number,
+  env: Record<string, string>,
+  logFile = devNull,
+) {
+  const url = `http://127.0.0.1:${port}`;
+  const server = await startListeningProcess(PYTHON_PATH, ['-u', '-m', ...args], port, {
+    cwd: getServerDirectory(),
+    env: { ...process.env, PORT: String(port), PUBLIC_URL: url, ...env },
+    stdio: ['ignore', openSync(logFile, 'a'), 'inherit'],
+  });
+  return { ...server, url };
 }
 
 /** Starts the server's dev entry point on a free port, with a database that `stop` drops. */
 export async function startServer(options: ServerOptions = {}): Promise<RunningServer> {
-  const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
   const logDirectory = mkdtempSync(path.join(tmpdir(), 'engawa-'));
   const logFile = path.join(logDirectory, 'server.log');
-  writeFileSync(logFile, '');
-
-  const flags = [
+  const args = [
+    'dev',
     '--temporary',
     options.hasDemoData ? '--demo' : '--no-demo',
     options.hasJobs ? '--jobs' : '--no-jobs',
   ];
-  const child = spawn('.venv/bin/python', ['-m', 'dev', ...flags], {
-    cwd: getServerDirectory(),
-    env: { ...process.env, PORT: String(port), PUBLIC_URL: url, ...options.env },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exit = once(child, 'close');
-  createInterface(child.stdout).on('line', (line) => appendFileSync(logFile, `${line}\n`));
+  const server = await startPythonServer(args, await findFreePort(), options.env ?? {}, logFile);
 
-  await waitUntil(async () => child.exitCode !== null || isListening(url), STARTUP_TIMEOUT_MS);
-  if (child.exitCode !== null || child.pid === undefined) {
-    throw new Error(`server exited during startup with code ${child.exitCode}`);
-  }
   const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost');
   databaseUrl.pathname = /^Database: (\w+)$/m.exec(readFileSync(logFile, 'utf8'))?.[1] ?? '';
-
   const stop = async () => {
-    child.kill();
-    await exit;
+    await server.stop();
     rmSync(logDirectory, { recursive: true });
   };
-  return { url, databaseUrl: databaseUrl.href, logFile, pid: child.pid, stop };
+  return { ...server, databaseUrl: databaseUrl.href, logFile, stop };
 }
 
 /** Runs SQL for what the API cannot arrange, such as an old timestamp. Returns psql's output. */
-export async function executeSql(server: ServerInfo, sql: string): Promise<string> {
+export async function executeSql(
+  server: Pick<ServerInfo, 'databaseUrl'>,
+  sql: string,
+): Promise<string> {
   const { stdout } = await promisify(execFile)('psql', [server.databaseUrl, '-XAtc', sql]);
   return stdout.trim();
 }

@@ -68,6 +68,7 @@ export function createPersistedReducer(
     outbox: persistSlice('outbox', reducers.outbox, buildUserInputConfig()),
     drafts: persistSlice('drafts', reducers.drafts, buildUserInputConfig()),
     blocks: persistSlice('blocks', reducers.blocks, {}),
+    invites: persistSlice('invites', reducers.invites, {}),
     groups: persistSlice('groups', reducers.groups, {
       whitelist: ['byId', 'isListLoaded', 'clockOffsetMs'],
       throttle: CACHE_THROTTLE_MS,
