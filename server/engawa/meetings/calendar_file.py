@@ -55,4 +55,4 @@ def build_calendar_file(meeting: MeetingData, public_url: str) -> bytes:
     calendar.add("prodid", "-//Engawa//Meetings//EN")
     calendar.add("version", "2.0")
     calendar.add_component(build_event(meeting, f"{public_url}/g/{meeting.group_id}"))
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())

@@ -29,6 +29,8 @@ DESCRIPTIONS = {
     Language.SPANISH: "Únete al chat solo con tu nombre. No necesitas app ni cuenta.",
 }
 
+LOOKUP_EXCEPTIONS = (ApiError, ValueError, DBAPIError, *OUTAGE_EXCEPTIONS)
+
 
 async def render_invite_tags(
     db: DatabaseSession, settings: Settings, token: str, language: Language
@@ -36,7 +38,7 @@ async def render_invite_tags(
     """Return no tags for an invalid invite or during an outage: the web client explains both."""
     try:
         preview = await preview_invite(db, settings, check_storable(token))
-    except (ApiError, ValueError, *OUTAGE_EXCEPTIONS, DBAPIError):
+    except LOOKUP_EXCEPTIONS:
         return ""
     return render_template(
         "link_preview.jinja",
