@@ -9,10 +9,11 @@ import { previewNotificationServices } from './notification/previewNotificationS
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserSharing } from './browserSharing';
 import { createFakePermissions } from './fakePermissions';
+import { previewApiUrl } from './previewApiUrl';
 import { readPersistentParameter } from './queryParameters';
 
 export const previewServices: Services = {
-  apiUrl: readPersistentParameter('api') ?? 'http://localhost:8000',
+  apiUrl: previewApiUrl,
   crashReporter: { reportError: console.error },
   permissions: createFakePermissions(readPersistentParameter('deny')?.split(',') ?? []),
   secureStorage: browserSecureStorage,

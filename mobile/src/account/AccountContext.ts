@@ -16,8 +16,10 @@ export interface AccountControls {
   state: AccountState;
   /** Stores the account and starts its client. */
   openAccount: (account: Account) => Promise<void>;
-  /** Deletes the account's token and data from this device. It sends no request. */
-  eraseAccount: (reason?: SignOutReason) => Promise<void>;
+  /** Deletes the account's data from this device. It does not wait for the server. */
+  signOut: () => Promise<void>;
+  /** Deletes the account on the server, and then its data on this device. */
+  deleteAccount: () => Promise<void>;
 }
 
 export const AccountContext = createContext<AccountControls | null>(null);

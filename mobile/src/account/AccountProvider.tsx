@@ -1,5 +1,6 @@
+import { api } from '@engawa/core/api/generated';
 import { selectIsSessionEnded } from '@engawa/core/realtime/connectionSlice';
-import { startClient } from '@engawa/core/store/client';
+import { type Client, startClient } from '@engawa/core/store/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
@@ -7,8 +8,14 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useServices } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
 
-import { AccountContext, type AccountControls, type AccountState } from './AccountContext';
+import {
+  AccountContext,
+  type AccountControls,
+  type AccountState,
+  type SignOutReason,
+} from './AccountContext';
 import { type Account, deleteAccountRecord, readAccount, writeAccount } from './accountStorage';
+import { queueRevocation, revokeQueuedSessions } from './sessionRevocation';
 import { useRevocationRetry } from './useRevocationRetry';
 
 const SIGNED_OUT: AccountState = { status: 'signedOut' };
@@ -25,9 +32,31 @@ async function startAccount(services: Services, account: Account): Promise<Accou
   return { status: 'signedIn', account, client };
 }
 
+function requireClient(state: AccountState): Client {
+  if (state.status !== 'signedIn') {
+    throw new Error(`expected status signedIn, got ${state.status}`);
+  }
+  return state.client;
+}
+
+/** Calls `listener` once, also if the session has already ended. Returns the unsubscribe function. */
+function subscribeToSessionEnd({ store }: Client, listener: () => void): () => void {
+  function checkSession() {
+    if (selectIsSessionEnded(store.getState())) {
+      unsubscribe();
+      listener();
+    }
+  }
+
+  const unsubscribe = store.subscribe(checkSession);
+  checkSession();
+  return unsubscribe;
+}
+
 export function AccountProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const [state, setState] = useState<AccountState>({ status: 'loading' });
+  const [isDeleting, setIsDeleting] = useState(false);
   const client = state.status === 'signedIn' ? state.client : null;
   useRevocationRetry();
 
@@ -42,39 +71,51 @@ export function AccountProvider({ children }: { children: ReactNode }) {
       });
   }, [services]);
 
-  // An ended session keeps the outbox and drafts for the account's next sign-in.
+  useEffect(() => () => void client?.stopClient(), [client]);
+
   useEffect(() => {
-    if (!client) {
+    // During a deletion, `session:end` can arrive before the response.
+    if (!client || isDeleting) {
       return;
     }
-    const unsubscribe = client.store.subscribe(() => {
-      if (selectIsSessionEnded(client.store.getState())) {
-        unsubscribe();
-        deleteAccountRecord(services.secureStorage).catch(services.crashReporter.reportError);
-        setState({ status: 'signedOut', reason: 'sessionExpired' });
-      }
+    // An ended session keeps the outbox and drafts for the account's next sign-in.
+    return subscribeToSessionEnd(client, () => {
+      deleteAccountRecord(services.secureStorage).catch(services.crashReporter.reportError);
+      setState({ status: 'signedOut', reason: 'sessionExpired' });
     });
-    return () => {
-      unsubscribe();
-      void client.stopClient();
-    };
-  }, [client, services]);
+  }, [client, isDeleting, services]);
 
-  const controls = useMemo<AccountControls>(
-    () => ({
+  const controls = useMemo<AccountControls>(() => {
+    async function eraseAccount(reason?: SignOutReason) {
+      await deleteAccountRecord(services.secureStorage);
+      setState({ status: 'signedOut', reason });
+      await client?.eraseStoredData();
+    }
+
+    return {
       state,
       openAccount: async (account) => {
         await writeAccount(services.secureStorage, account);
         setState(await startAccount(services, account));
       },
-      eraseAccount: async (reason) => {
-        await deleteAccountRecord(services.secureStorage);
-        setState({ status: 'signedOut', reason });
-        await client?.eraseStoredData();
+      signOut: async () => {
+        await queueRevocation(services.secureStorage, requireClient(state).context.token);
+        await eraseAccount();
+        revokeQueuedSessions(services).catch(services.crashReporter.reportError);
       },
-    }),
-    [client, services, state],
-  );
+      deleteAccount: async () => {
+        setIsDeleting(true);
+        try {
+          await requireClient(state)
+            .store.dispatch(api.endpoints.deleteAccount.initiate())
+            .unwrap();
+          await eraseAccount('accountDeleted');
+        } finally {
+          setIsDeleting(false);
+        }
+      },
+    };
+  }, [client, services, state]);
 
   return <AccountContext value={controls}>{children}</AccountContext>;
 }

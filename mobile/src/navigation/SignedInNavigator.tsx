@@ -49,7 +49,12 @@ export function SignedInNavigator() {
       <Stack.Screen name="ScanInvite" component={ScanInviteScreen} options={MODAL_OPTIONS} />
       <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
       <Stack.Screen name="AcceptTransfer" component={AcceptTransferScreen} />
-      <Stack.Screen name="Chat" component={ChatScreen} />
+      {/* The full-screen back gesture of iOS would take the swipe that replies to a message. */}
+      <Stack.Screen
+        name="Chat"
+        component={ChatScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="BannedMembers" component={BannedMembersScreen} />

@@ -1,10 +1,10 @@
+import { useDeleteOtherSessionsMutation } from '@engawa/core/api/generated';
 import { selectOutboxEntries } from '@engawa/core/outbox/outboxSlice';
 import { useAppSelector } from '@engawa/core/store/hooks';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAccount } from '@/account/AccountContext';
-import { useAccountCommands } from '@/account/useAccountCommands';
 import { InlineAlert } from '@/components/feedback/InlineAlert';
 import { ConsequenceRow } from '@/components/lists/ConsequenceRow';
 import { ListItem } from '@/components/lists/ListItem';
@@ -15,7 +15,7 @@ import { ConfirmedActionRow } from './ConfirmedActionRow';
 
 function SignOutRow() {
   const { t } = useTranslation();
-  const { signOut } = useAccountCommands();
+  const { signOut } = useAccount();
   const unsentCount = useAppSelector((state) => selectOutboxEntries(state).length);
 
   return (
@@ -43,7 +43,7 @@ function SignOutRow() {
 function OtherDevicesRow() {
   const { t } = useTranslation();
   const { showSnackbar } = useSnackbar();
-  const { signOutOtherDevices } = useAccountCommands();
+  const [deleteOtherSessions] = useDeleteOtherSessionsMutation();
 
   return (
     <ConfirmedActionRow
@@ -55,7 +55,7 @@ function OtherDevicesRow() {
         confirmLabel: t('settings.otherDevices.confirm'),
       }}
       onConfirm={async () => {
-        await signOutOtherDevices();
+        await deleteOtherSessions().unwrap();
         showSnackbar({ icon: 'check-circle', message: t('settings.otherDevices.done') });
       }}
     />
@@ -64,7 +64,7 @@ function OtherDevicesRow() {
 
 function DeleteAccountRow() {
   const { t } = useTranslation();
-  const { deleteAccount } = useAccountCommands();
+  const { deleteAccount } = useAccount();
 
   return (
     <ConfirmedActionRow

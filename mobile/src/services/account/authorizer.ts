@@ -1,6 +1,6 @@
 import type { SessionCreate } from '@engawa/core/api/generated';
 import { AuthRequest, type AuthSessionResult } from 'expo-auth-session';
-import { Linking } from 'react-native';
+import * as Linking from 'expo-linking';
 
 import type { SecureStorage } from '../types';
 import type { Authorizer } from './types';
