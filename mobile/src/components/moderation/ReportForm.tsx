@@ -6,6 +6,7 @@ import { getProfileName } from '@engawa/core/profiles/names';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { QuotedMessage } from '@/components/chat/message/QuotedMessage';
 import { InlineAlert } from '@/components/feedback/InlineAlert';
 import { FieldMessage } from '@/components/forms/FieldMessage';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -29,17 +30,11 @@ export function ReportForm({ request: { profile, message }, form }: ReportFormPr
         {t('moderation.report.description', { name })}
       </AppText>
       {message && (
-        <View accessible className="flex-row overflow-hidden rounded-quote bg-neutralContainer">
-          <View className="w-[3px] bg-primaryForeground" />
-          <View className="flex-1 px-2.5 py-1.5">
-            <AppText variant="labelMedium" color="primaryForeground" numberOfLines={1}>
-              {name}
-            </AppText>
-            <AppText variant="labelMedium" weight="regular" color="textMuted" numberOfLines={2}>
-              {formatMessageExcerpt(t, message.body, message.attachments.length)}
-            </AppText>
-          </View>
-        </View>
+        <QuotedMessage
+          title={name}
+          text={formatMessageExcerpt(t, message.body, message.attachments.length)}
+          className="bg-neutralContainer"
+        />
       )}
       <View role="radiogroup" aria-label={t('moderation.report.reason')}>
         {REPORT_REASONS.map((reason) => (

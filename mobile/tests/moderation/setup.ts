@@ -1,0 +1,35 @@
+import { addGuest, createGroup, type User } from '@engawa/test-support/clients';
+import { screen } from '@testing-library/react-native';
+
+import { openChat } from '../support/navigation';
+import { renderApp } from '../support/renderApp';
+import { getServer } from '../support/server';
+import { pressButton } from '../support/userActions';
+
+export async function createGroupWithGuest() {
+  const creator = await createGroup(getServer());
+  return { creator, guest: await addGuest(creator, 'Sam') };
+}
+
+export async function renderChat(user: User) {
+  await renderApp(user);
+  await openChat();
+}
+
+export async function renderMembers(user: User) {
+  await renderChat(user);
+  await pressButton(/^Go Club.*\d+ members?$/);
+  await screen.findByRole('heading', { name: 'Members' });
+}
+
+/** Fails the next request whose URL ends with `pathSuffix`, as a lost connection does. */
+export function failNextRequest(pathSuffix: string) {
+  const originalFetch = globalThis.fetch;
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation((url, options) => {
+    if (!String(url).endsWith(pathSuffix)) {
+      return originalFetch(url, options);
+    }
+    fetchSpy.mockRestore();
+    return Promise.reject(new TypeError('Network request failed'));
+  });
+}
