@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { AttachmentKind, GroupData } from '../api/generated';
+import { getMessagePreview } from '../chat/messagePreview';
 import type { Draft } from '../drafts/draftsSlice';
 import type { OutboxEntry } from '../outbox/outboxSlice';
 import { getProfileName } from '../profiles/names';
@@ -24,20 +25,14 @@ export interface PreviewSources {
 interface MessageContent {
   body: string;
   attachments: { kind: AttachmentKind }[];
+  deletedAt?: string | null;
 }
 
-function describeAttachments(t: TFunction, kinds: AttachmentKind[]): string {
-  const count = kinds.length;
-  if (!kinds.includes('video')) return t('groups.preview.photos', { count });
-  if (!kinds.includes('photo')) return t('groups.preview.videos', { count });
-  return t('groups.preview.mixedMedia', { count });
-}
-
-function describeContent(t: TFunction, { body, attachments }: MessageContent) {
-  const kinds = attachments.map(({ kind }) => kind);
+function describeContent(t: TFunction, { body, attachments, deletedAt = null }: MessageContent) {
+  const attachmentKinds = attachments.map(({ kind }) => kind);
   return {
-    attachmentKind: kinds[0],
-    text: isBlank(body) ? describeAttachments(t, kinds) : body.replace(/\s+/g, ' ').trim(),
+    attachmentKind: attachmentKinds[0],
+    text: getMessagePreview(t, { body, attachmentKinds, deletedAt }),
   };
 }
 
@@ -65,7 +60,7 @@ export function getGroupPreview(
     return { kind: 'notice', text: t('groups.preview.empty') };
   }
   if (lastMessage.deletedAt) {
-    return { kind: 'notice', text: t('groups.preview.deleted') };
+    return { kind: 'notice', ...describeContent(t, lastMessage) };
   }
   const isOwn = lastMessage.senderProfileId === currentProfile.id;
   const name = isOwn ? t('common.you') : getProfileName(t, lastMessageSender);

@@ -1,7 +1,7 @@
 import type { GroupData } from '@engawa/core/api/generated';
 import { useGroupPreview } from '@engawa/core/groups/useGroupPreview';
-import { useHasPassed } from '@engawa/core/groups/useHasPassed';
 import { useDateFormats } from '@engawa/core/i18n/useDateFormats';
+import { useUpcomingMeeting } from '@engawa/core/meetings/useUpcomingMeeting';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +21,7 @@ export const GroupListItem = memo(function GroupListItem({ group }: { group: Gro
   const navigation = useAppNavigation();
   const { formatListTimestamp, formatMeetingBadge } = useDateFormats();
   const preview = useGroupPreview(group);
-  const nextMeeting = useHasPassed(group.meeting?.startsAt) ? null : group.meeting;
+  const nextMeeting = useUpcomingMeeting(group.id)?.meeting;
   const { isMember, isMuted, joinedAt } = group.currentProfile;
   const hasUnread = group.unreadCount > 0;
   const timestamp = formatListTimestamp(group.lastMessage?.createdAt ?? joinedAt);

@@ -4,13 +4,12 @@ import { useErrorText } from '@engawa/core/i18n/errorText';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyStateView } from '@/components/feedback/EmptyStateView';
 import { InlineAlert } from '@/components/feedback/InlineAlert';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { Screen } from '@/components/layout/Screen';
 import { TopAppBar } from '@/components/navigation/TopAppBar';
-import { AppButton } from '@/components/ui/AppButton';
-import { useAppNavigation } from '@/navigation/types';
+
+import { MembershipEndedView } from './MembershipEndedView';
 
 interface GroupLoaderProps {
   groupId: string;
@@ -21,28 +20,13 @@ interface GroupLoaderProps {
 export function GroupLoader({ groupId, children }: GroupLoaderProps) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
-  const navigation = useAppNavigation();
   const { group, isLoaded, syncError, endReason, retrySync } = useGroup(groupId);
 
   if (group && isLoaded) {
     return children(group);
   }
   if (endReason) {
-    return (
-      <Screen header={<TopAppBar title="" onNavigate={() => navigation.popToTop()} />}>
-        <EmptyStateView
-          icon={endReason === 'banned' ? 'block' : 'group-off'}
-          tone="error"
-          title={t(`common.membershipEnd.${endReason}.title`)}
-          message={t(`common.membershipEnd.${endReason}.message`)}
-        >
-          <AppButton
-            label={t('common.membershipEnd.action')}
-            onPress={() => navigation.popToTop()}
-          />
-        </EmptyStateView>
-      </Screen>
-    );
+    return <MembershipEndedView reason={endReason} />;
   }
   return (
     <Screen header={<TopAppBar title={group?.name ?? ''} />}>

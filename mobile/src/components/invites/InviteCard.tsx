@@ -1,0 +1,90 @@
+import type { InviteData } from '@engawa/core/api/generated';
+import { useDateFormats } from '@engawa/core/i18n/useDateFormats';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { GroupCover } from '@/components/avatars/GroupCover';
+import { Card } from '@/components/lists/Card';
+import { AppText } from '@/components/ui/AppText';
+import { FadeInView } from '@/components/ui/FadeInView';
+import { Icon } from '@/components/ui/Icon';
+import { Logo } from '@/components/ui/Logo';
+import { Spinner } from '@/components/ui/Spinner';
+import { useThemeColors } from '@/theme/useThemeColors';
+
+const QR_CODE_SIZE = 231;
+const LOGO_SIZE = 44;
+
+function InviteCode({ invite }: { invite: InviteData }) {
+  const { t } = useTranslation();
+  const { qrForeground } = useThemeColors();
+  const { formatInviteExpiry } = useDateFormats();
+
+  return (
+    <FadeInView>
+      <View className="items-center pb-5 dark:gap-3 dark:px-2 dark:pt-5">
+        <View
+          accessible
+          role="img"
+          aria-label={t('invites.qrCodeLabel')}
+          className="max-w-full items-center justify-center rounded-card bg-qrBackground p-7"
+        >
+          <QRCode value={invite.url} size={QR_CODE_SIZE} ecl="Q" color={qrForeground} />
+          <View className="absolute rounded-field bg-qrBackground p-1.5">
+            <Logo size={LOGO_SIZE} />
+          </View>
+        </View>
+        <View className="flex-row items-center gap-1.5 px-4">
+          <Icon name="schedule" size={16} />
+          <AppText variant="bodyMedium" color="textMuted" className="shrink">
+            {formatInviteExpiry(invite.expiresAt)}
+          </AppText>
+        </View>
+      </View>
+    </FadeInView>
+  );
+}
+
+function InviteCodeSkeleton({ isLoading }: { isLoading: boolean }) {
+  return (
+    <View className="items-center gap-8 pb-6 pt-7">
+      <View
+        className="items-center justify-center rounded-card bg-neutralContainer"
+        style={{ width: QR_CODE_SIZE, height: QR_CODE_SIZE }}
+      >
+        {isLoading && <Spinner size={28} />}
+      </View>
+      <View className="h-3 w-48 rounded-full bg-separatorLine" />
+    </View>
+  );
+}
+
+interface InviteCardProps {
+  groupName: string;
+  /** Without it, the card shows a skeleton. */
+  invite?: InviteData;
+  isLoading?: boolean;
+}
+
+export function InviteCard({ groupName, invite, isLoading = false }: InviteCardProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Card>
+      <GroupCover name={groupName}>
+        <AppText variant="headlineSmall" color="textOnFill" className="max-w-full text-center">
+          {groupName}
+        </AppText>
+        <AppText variant="bodyMedium" color="textOnFill" className="text-center">
+          {t('invites.scanPrompt')}
+        </AppText>
+      </GroupCover>
+      {invite ? (
+        <InviteCode key={invite.token} invite={invite} />
+      ) : (
+        <InviteCodeSkeleton isLoading={isLoading} />
+      )}
+    </Card>
+  );
+}
