@@ -6,6 +6,7 @@ export interface LocalMedia {
   fileId: string;
   kind: AttachmentKind;
   mimeType: string;
+  /** Both sides are 0 if this device cannot decode the file. */
   width: number;
   height: number;
   durationSec: number | null;
@@ -26,4 +27,12 @@ export interface MediaFiles {
     request: UploadRequest,
   ) => Promise<{ status: number; body: string }>;
   deleteFile: (media: LocalMedia) => Promise<void>;
+}
+
+/** `Source` is what the platform's picker returns for one file. */
+export interface MediaStore<Source> extends MediaFiles {
+  /** Checks the limits, resizes a photo and stores a copy. Rejects with a `RequestError`. */
+  storeFile: (source: Source) => Promise<LocalMedia>;
+  /** Returns the URI of a still image, or null if this device cannot decode the file. */
+  getPreviewUri: (media: LocalMedia) => Promise<string | null>;
 }

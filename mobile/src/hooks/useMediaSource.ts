@@ -1,12 +1,8 @@
 import { useContext, useMemo } from 'react';
 
 import { AccountContext } from '@/account/AccountContext';
+import type { MediaSource } from '@/services/media/types';
 import { useServices } from '@/services/ServicesContext';
-
-interface MediaSource {
-  uri: string;
-  headers?: Record<string, string>;
-}
 
 /** Returns the expo-image or expo-video source of a server-relative `url` or of a local file URI. */
 export function useMediaSource(url: string | null | undefined): MediaSource | null {

@@ -1,0 +1,39 @@
+import { useEvent, useEventListener } from 'expo';
+import type { VideoPlayer } from 'expo-video';
+import { useState } from 'react';
+
+function setPlayerTime(player: VideoPlayer, seconds: number): void {
+  player.currentTime = seconds;
+}
+
+export function usePlayback(player: VideoPlayer) {
+  const isPlaying = useEvent(player, 'playingChange')?.isPlaying ?? false;
+  const isLoading = useEvent(player, 'statusChange')?.status === 'loading';
+  const [seconds, setSeconds] = useState(0);
+  const [isSeeking, setIsSeeking] = useState(false);
+
+  function finishSeeking(targetSeconds: number) {
+    setPlayerTime(player, targetSeconds);
+    setSeconds(targetSeconds);
+    setIsSeeking(false);
+  }
+
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    if (!isSeeking) {
+      setSeconds(currentTime);
+    }
+  });
+  useEventListener(player, 'playToEnd', () => {
+    player.pause();
+    finishSeeking(0);
+  });
+
+  return {
+    isPlaying,
+    isLoading,
+    seconds,
+    togglePlayback: () => (isPlaying ? player.pause() : player.play()),
+    startSeeking: () => setIsSeeking(true),
+    finishSeeking,
+  };
+}

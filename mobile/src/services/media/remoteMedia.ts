@@ -1,0 +1,11 @@
+import { File, Paths } from 'expo-file-system';
+
+import type { RemoteMedia } from './types';
+
+export const remoteMedia: RemoteMedia = {
+  async downloadFile({ uri, headers }, fileName) {
+    const destination = new File(Paths.cache, fileName);
+    return (await File.downloadFileAsync(uri, destination, { headers, idempotent: true })).uri;
+  },
+  loadVideo: (player, source) => player.replaceAsync(source),
+};
