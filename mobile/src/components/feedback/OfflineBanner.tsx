@@ -6,9 +6,9 @@ import { FadeInView } from '@/components/ui/FadeInView';
 import { Icon } from '@/components/ui/Icon';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-export function OfflineBanner() {
+export function OfflineBanner(props: { message?: string }) {
   const { t } = useTranslation();
-  const message = t('common.offline');
+  const { message = t('common.offline') } = props;
   useAnnouncement(message);
 
   return (

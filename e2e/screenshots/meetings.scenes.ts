@@ -1,0 +1,187 @@
+import type { MeetingUpdate, RsvpAnswer } from '@engawa/core/api/generated';
+import { addGuest, addMember, createGroup } from '@engawa/test-support/clients';
+import { answerMeeting, getTokyoTime, planMeeting } from '@engawa/test-support/meetings';
+import type { ServerInfo } from '@engawa/test-support/server';
+import type { Page } from '@playwright/test';
+
+import { openChat } from '../support/appNavigation';
+import { joinAsGuest } from '../support/guests';
+import { pickScheduleValue } from '../support/meetings';
+import { DESKTOP_VIEWPORT } from '../support/viewports';
+import { scene } from './scene';
+
+const GUEST_ANSWERS: Record<string, RsvpAnswer | null> = {
+  Haruka: 'going',
+  'Ji-woo': 'going',
+  Daniel: 'going',
+  'Mr. Ota': 'going',
+  Wei: 'going',
+  Lucía: 'maybe',
+  Priya: 'maybe',
+  Tom: 'no',
+  Noor: null,
+};
+
+function buildLadderMeeting(dayOffset: number): Partial<MeetingUpdate> {
+  return {
+    startsAt: getTokyoTime(dayOffset, '14:00'),
+    endsAt: getTokyoTime(dayOffset, '17:00'),
+    place: 'Practice room B, Midori Center',
+    note: 'Bring ¥200 for the room. Teaching games for beginners start at 2:30.',
+  };
+}
+
+async function createClubWithAnswers(server: ServerInfo) {
+  const creator = await createGroup(server);
+  await planMeeting(creator, buildLadderMeeting(2));
+  for (const [name, answer] of Object.entries(GUEST_ANSWERS)) {
+    const guest = await addGuest(creator, name);
+    if (answer) await answerMeeting(guest, answer);
+  }
+  return creator;
+}
+
+function clickButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+scene('meeting', async ({ openApp, server, t, capture }) => {
+  const creator = await createClubWithAnswers(server);
+  const app = await openApp(creator.email);
+  await openChat(app);
+  const banner = app.getByRole('button', { name: t('meetings.answer') });
+  await banner.waitFor();
+  await capture(app, 'meeting-banner');
+
+  await banner.click();
+  await app.getByRole('radiogroup').waitFor();
+  await capture(app, 'meeting-unanswered');
+
+  await app.getByRole('radio').first().click();
+  await capture(app, 'meeting-answered');
+
+  await clickButton(app, t('meetings.edit'));
+  await pickScheduleValue(app, t, 'end.time', '13:00');
+  await clickButton(app, t('meetings.form.save'));
+  await app.getByRole('alert').waitFor();
+  await capture(app, 'meeting-editor-end-not-after-start');
+
+  await clickButton(app, t('meetings.clear.action'));
+  await app.getByRole('alertdialog').waitFor();
+  await capture(app, 'meeting-clear-confirmation');
+
+  await clickButton(app, t('meetings.clear.action'));
+  await app.getByRole('heading', { name: t('meetings.empty.title') }).waitFor();
+  await capture(app, 'meeting-empty-creator');
+
+  await clickButton(app, t('meetings.plan'));
+  await app.getByRole('textbox', { name: t('meetings.form.title') }).waitFor();
+  await capture(app, 'meeting-editor-new');
+
+  await clickButton(app, t('common.close'));
+  await planMeeting(creator, buildLadderMeeting(-2));
+  await app.getByText(t('meetings.closed')).waitFor();
+  await capture(app, 'meeting-past');
+});
+
+scene('meeting of a member abroad', async ({ openApp, server, t, capture }) => {
+  const creator = await createGroup(server);
+  const app = await openApp((await addMember(creator)).email, { timezoneId: 'Europe/Madrid' });
+  await openChat(app);
+  await clickButton(app, t('chat.topBar.meeting'));
+  await app.getByText(t('meetings.empty.member')).waitFor();
+  await capture(app, 'meeting-empty-member');
+
+  await planMeeting(creator, {
+    ...buildLadderMeeting(12),
+    title: 'Joint tournament with the Kita High School Go club',
+    note: 'Pairings: https://example.com/ladder',
+  });
+  await app.getByRole('radio').last().click();
+  await capture(app, 'meeting-other-time-zone');
+
+  await app.context().setOffline(true);
+  await app.getByRole('radio').first().click();
+  await app.getByText(t('meetings.answerFailed')).waitFor();
+  await capture(app, 'meeting-answer-failed');
+});
+
+scene('meetings tab', async ({ openApp, server, t, capture }) => {
+  const creator = await createClubWithAnswers(server);
+  const { email } = creator;
+  await answerMeeting(creator, 'going');
+  await planMeeting(await createGroup(server, { email, name: 'JLPT N2 Study' }), {
+    title: 'Mock test: reading',
+    startsAt: getTokyoTime(1, '19:00'),
+    place: 'Central Library',
+  });
+  await planMeeting(await createGroup(server, { email, name: '写真サークル' }), {
+    title: '春の撮影会',
+    startsAt: getTokyoTime(10, '09:30'),
+    place: '井の頭公園',
+  });
+  const choirCreator = await createGroup(server, { email, name: 'Riverside Choir' });
+  await planMeeting(choirCreator, {
+    title: 'Full rehearsal',
+    startsAt: getTokyoTime(13, '18:30'),
+    place: 'St. Anne’s Hall',
+  });
+  await answerMeeting(choirCreator, 'maybe');
+  await createGroup(server, { email, name: 'Book Circle' });
+
+  const app = await openApp(email);
+  await app.getByRole('tab', { name: t('common.tabs.meetings') }).click();
+  await app.getByText(t('meetings.counts.going', { count: 6 })).waitFor();
+  await capture(app, 'meetings-tab');
+
+  await app.context().setOffline(true);
+  await app.getByText(t('meetings.agenda.offline')).waitFor();
+  await capture(app, 'meetings-tab-offline');
+});
+
+scene('empty meetings tab', async ({ openApp, server, t, capture }) => {
+  const { email } = await createGroup(server);
+  await createGroup(server, { email, name: 'Book Circle' });
+  const app = await openApp(email);
+  await app.getByRole('tab', { name: t('common.tabs.meetings') }).click();
+  await app.getByText(t('meetings.agenda.emptyTitle')).waitFor();
+  await capture(app, 'meetings-tab-empty');
+
+  await clickButton(app, t('meetings.plan'));
+  await app.getByRole('button', { name: 'Go Club' }).hover();
+  await capture(app, 'meetings-tab-choose-group');
+});
+
+scene('guest meeting on a phone', async ({ page, server, t, capture }) => {
+  const creator = await createClubWithAnswers(server);
+  await joinAsGuest(page, creator);
+  const banner = page.getByRole('button', { name: t('meetings.answer') });
+  await banner.waitFor();
+  await capture(page, 'web-meeting-banner');
+
+  await banner.click();
+  await clickButton(page, t('meetings.answers.going'));
+  await capture(page, 'web-meeting-dialog');
+
+  await planMeeting(creator, buildLadderMeeting(-2));
+  await page.getByText(t('meetings.closed')).waitFor();
+  await capture(page, 'web-meeting-past');
+});
+
+scene('guest without a meeting', async ({ page, server, t, capture }) => {
+  await joinAsGuest(page, await createGroup(server));
+  await clickButton(page, t('meetings.next'));
+  await page.getByText(t('meetings.empty.member')).waitFor();
+  await capture(page, 'web-meeting-empty');
+});
+
+scene('guest meeting on a desktop', async ({ openBrowser, server, t, capture }) => {
+  const page = await openBrowser({ viewport: DESKTOP_VIEWPORT });
+  await joinAsGuest(page, await createClubWithAnswers(server));
+  await clickButton(page, t('meetings.answers.going'));
+  await capture(page, 'web-meeting-card');
+
+  await page.getByText(t('meetings.counts.going', { count: 6 })).click();
+  await page.getByRole('dialog').waitFor();
+  await capture(page, 'web-meeting-dialog');
+});

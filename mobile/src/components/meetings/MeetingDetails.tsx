@@ -1,0 +1,67 @@
+import type { MeetingData } from '@engawa/core/api/generated';
+import { useDateFormats } from '@engawa/core/i18n/useDateFormats';
+import { splitLinks } from '@engawa/core/text/links';
+import { Linking, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+
+import { DateTile } from './DateTile';
+
+function TextLink({ url }: { url: string }) {
+  return (
+    <AppText
+      role="link"
+      variant="bodyMedium"
+      color="primaryForeground"
+      className="underline"
+      onPress={() => void Linking.openURL(url)}
+    >
+      {url}
+    </AppText>
+  );
+}
+
+function DetailRow({ icon, content }: { icon: IconName; content: string | null }) {
+  if (!content) {
+    return null;
+  }
+  return (
+    <View className="flex-row gap-2.5">
+      <Icon name={icon} size={20} />
+      <AppText selectable variant="bodyMedium" className="flex-1">
+        {splitLinks(content).map(({ text, isLink }, index) =>
+          isLink ? <TextLink key={index} url={text} /> : text,
+        )}
+      </AppText>
+    </View>
+  );
+}
+
+export function MeetingDetails({ meeting, isPast }: { meeting: MeetingData; isPast: boolean }) {
+  const formats = useDateFormats();
+
+  return (
+    <View className="gap-2 p-4">
+      <View className="mb-1.5 flex-row items-center gap-3">
+        <DateTile date={meeting.startsAt} isPast={isPast} />
+        <View className="flex-1">
+          <AppText role="heading" variant="headlineSmall">
+            {meeting.title}
+          </AppText>
+          <AppText
+            variant="bodyMedium"
+            weight="medium"
+            color={isPast ? 'textMuted' : 'meetingForeground'}
+          >
+            {formats.formatRelativeDay(meeting.startsAt)}
+          </AppText>
+        </View>
+      </View>
+      <DetailRow icon="schedule" content={formats.formatMeetingSchedule(meeting)} />
+      <DetailRow icon="public" content={formats.formatMeetingTimeZone(meeting)} />
+      <DetailRow icon="place" content={meeting.place} />
+      <DetailRow icon="notes" content={meeting.note} />
+    </View>
+  );
+}

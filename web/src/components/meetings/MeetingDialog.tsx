@@ -1,0 +1,76 @@
+import type { GroupData, MeetingData } from '@engawa/core/api/generated';
+import { selectGroup } from '@engawa/core/groups/groupsSlice';
+import { ATTENDANCE_STATUSES } from '@engawa/core/meetings/attendance';
+import { useRsvp } from '@engawa/core/meetings/useRsvp';
+import { useUpcomingMeeting } from '@engawa/core/meetings/useUpcomingMeeting';
+import { useAppSelector } from '@engawa/core/store/hooks';
+import { useTranslation } from 'react-i18next';
+import { MdEditCalendar, MdEvent } from 'react-icons/md';
+
+import { LinkButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyStateView } from '@/components/ui/EmptyStateView';
+import { Modal } from '@/components/ui/Modal';
+
+import { AttendanceSection } from './AttendanceSection';
+import { MeetingDetails } from './MeetingDetails';
+import { RsvpSelector } from './RsvpSelector';
+
+/** The guest's cookie authenticates the download. */
+function CalendarLink({ groupId }: { groupId: string }) {
+  const { t } = useTranslation();
+  return (
+    <div className="flex flex-col gap-1.5">
+      <LinkButton
+        download
+        isCompact
+        variant="tonal"
+        icon={MdEditCalendar}
+        label={t('meetings.addToCalendar')}
+        href={`/groups/${groupId}/meeting.ics`}
+      />
+      <p className="text-balance text-center text-bodySmall text-textMuted">
+        {t('meetings.calendarHint')}
+      </p>
+    </div>
+  );
+}
+
+function MeetingContent({ group, meeting }: { group: GroupData; meeting: MeetingData }) {
+  const rsvp = useRsvp(group, meeting);
+  return (
+    <div className="flex flex-col gap-4">
+      <MeetingDetails meeting={meeting} isPast={rsvp.hasStarted} />
+      <RsvpSelector rsvp={rsvp} />
+      {!rsvp.hasStarted && <CalendarLink groupId={group.id} />}
+      {/* Once answers are closed, no other element lets the keyboard scroll the dialog. */}
+      <Card tabIndex={rsvp.hasStarted ? 0 : undefined}>
+        {ATTENDANCE_STATUSES.map((status) => (
+          <AttendanceSection key={status} status={status} members={rsvp.attendance[status]} />
+        ))}
+      </Card>
+    </div>
+  );
+}
+
+export function MeetingDialog({ groupId, onClose }: { groupId: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const group = useAppSelector((state) => selectGroup(state, groupId));
+  const isPast = !useUpcomingMeeting(groupId) && Boolean(group?.meeting);
+
+  return (
+    <Modal title={isPast ? t('meetings.last') : t('meetings.next')} onClose={onClose}>
+      {group?.meeting ? (
+        <MeetingContent group={group} meeting={group.meeting} />
+      ) : (
+        <EmptyStateView
+          icon={MdEvent}
+          tone="meeting"
+          titleElement="h3"
+          title={t('meetings.empty.title')}
+          description={t('meetings.empty.member')}
+        />
+      )}
+    </Modal>
+  );
+}
