@@ -4,6 +4,8 @@ import type { AttachmentKind, MessageData, QuoteData } from '../api/generated';
 import { isBlank } from '../text/characters';
 import { buildQuote } from './messageWindow';
 
+type MessageSummary = Pick<QuoteData, 'body' | 'attachmentKinds' | 'deletedAt'>;
+
 function describeAttachments(t: TFunction, kinds: AttachmentKind[]): string {
   const [firstKind = 'photo'] = kinds;
   const total = kinds.length;
@@ -16,7 +18,7 @@ function describeAttachments(t: TFunction, kinds: AttachmentKind[]): string {
 }
 
 /** Returns one line that stands for `message`: its text, or else what it has attached. */
-export function getMessagePreview(t: TFunction, message: MessageData | QuoteData): string {
+export function getMessagePreview(t: TFunction, message: MessageData | MessageSummary): string {
   const { body, attachmentKinds, deletedAt } =
     'attachments' in message ? buildQuote(message) : message;
   if (deletedAt) {

@@ -15,6 +15,11 @@ export interface PagingState {
   error: AppError | null;
 }
 
+/** Whether the page replaces the loaded messages instead of extending them. */
+export function isJumpRequest(request: PageRequest): boolean {
+  return request !== 'older' && request !== 'newer';
+}
+
 function needsPage(window: MessageWindow, request: PageRequest): boolean {
   if (typeof request === 'object') {
     return !containsSequence(window, request.aroundSequence);
@@ -49,6 +54,7 @@ export function useChat(group: GroupData) {
   const [initialRequest] = useState<PageRequest>(
     unreadMarker ? { aroundSequence: unreadMarker.lastReadSequence } : 'latest',
   );
+  const [initialRevision] = useState(group.revision);
   const [isPositioned, setIsPositioned] = useState(() => !chat || !needsPage(chat, initialRequest));
   const [paging, setPaging] = useState<PagingState | null>(null);
   const [windowKey, setWindowKey] = useState(0);
@@ -69,7 +75,7 @@ export function useChat(group: GroupData) {
       const error = await response.then(() => null, toAppError);
       activeRequests.current.delete(request);
       setPaging(error && { request, error });
-      if (!error && request !== 'older' && request !== 'newer') {
+      if (!error && isJumpRequest(request)) {
         setWindowKey((key) => key + 1);
       }
       return !error;
@@ -87,7 +93,9 @@ export function useChat(group: GroupData) {
     rows: useChatRows(groupId, unreadMarker),
     /** False until `rows` contains the position at which the list opens. */
     isPositioned,
-    /** Changes when a page replaces the loaded messages instead of extending them. */
+    /** True while the cache is older than the unread count that the chat was opened with. */
+    isCatchingUp: unreadMarker !== null && (chat?.revision ?? 0) < initialRevision,
+    /** Changes when a jump replaces the loaded messages. */
     windowKey,
     hasOlder: chat?.hasOlder ?? false,
     hasNewer: chat?.hasNewer ?? false,

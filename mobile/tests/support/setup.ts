@@ -42,3 +42,9 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNode
 jest.mock('react-native-paper/lib/module/components/MaterialCommunityIcon', () => {
   throw new Error('an import from react-native-paper adds MaterialCommunityIcons to the bundle');
 });
+
+// A real server sends events at any time, so their updates cannot be wrapped in `act`. Testing
+// Library still enables the flag inside its own `act` calls.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

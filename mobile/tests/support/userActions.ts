@@ -16,3 +16,12 @@ export async function submitMessage(text: string) {
   await typeMessage(text);
   await pressButton('Send');
 }
+
+/** The mocked ScrollView emits no scroll event of its own, not even after `scrollTo`. */
+export async function scrollList(testId: string, offset: number) {
+  const layoutMeasurement = { width: 390, height: 844 };
+  const contentSize = { width: 390, height: offset + layoutMeasurement.height };
+  await fireEventAsync.scroll(screen.getByTestId(testId), {
+    nativeEvent: { contentOffset: { x: 0, y: offset }, contentSize, layoutMeasurement },
+  });
+}

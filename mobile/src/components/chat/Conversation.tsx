@@ -34,9 +34,10 @@ export function Conversation({ group }: { group: GroupData }) {
     if (chat.rows.length === 0) {
       return <EmptyChat group={group} />;
     }
+    // A new key mounts the list at its scroll target, where the old list would follow to the end.
     return (
       <MessageList
-        key={chat.windowKey}
+        key={`${chat.windowKey}:${chat.isCatchingUp}`}
         group={group}
         chat={chat}
         scrollTarget={scrollTarget}

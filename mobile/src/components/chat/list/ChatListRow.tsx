@@ -33,7 +33,10 @@ export const ChatListRow = memo(function ChatListRow({
 
   return (
     <ArrivalAnimation rowKey={row.key} createdAt={createdAt}>
-      <View className={row.isFirstInGroup ? 'mt-1 py-[3px]' : 'pb-[3px]'}>
+      <View
+        testID={highlightTarget ? 'highlightedRow' : undefined}
+        className={row.isFirstInGroup ? 'mt-1 py-[3px]' : 'pb-[3px]'}
+      >
         {highlightTarget && <RowHighlight target={highlightTarget} />}
         {row.type === 'message' ? (
           <MessageListItem row={row} {...itemProps} />

@@ -1,13 +1,14 @@
 import type { GroupData } from '@engawa/core/api/generated';
 import type { PageRequest } from '@engawa/core/chat/messageWindow';
 import { type ChatRow, getRowSequence } from '@engawa/core/chat/rows';
-import type { useChat } from '@engawa/core/chat/useChat';
+import { isJumpRequest, type useChat } from '@engawa/core/chat/useChat';
 import { useReadTracking } from '@engawa/core/receipts/useReadTracking';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type ListRenderItemInfo, type ViewToken } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { type NativeScrollEvent, View } from 'react-native';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo } from 'react';
+import { View } from 'react-native';
 
+import { END_THRESHOLD, useListEnd } from '@/hooks/chat/useListEnd';
 import { useListPosition } from '@/hooks/chat/useListPosition';
 import type { MessageActions } from '@/hooks/chat/useMessageActions';
 import type { ScrollTarget } from '@/hooks/chat/useScrollTarget';
@@ -16,21 +17,14 @@ import { ChatListRow } from './ChatListRow';
 import { PagingStatus } from './PagingStatus';
 import { ScrollToLatestButton } from './ScrollToLatestButton';
 
-// Both thresholds are multiples of the list's height.
-const FOLLOW_THRESHOLD = 0.2;
+/** In multiples of the list's height. */
 const PAGING_THRESHOLD = 1;
-// A row is viewable when it is fully visible, or covers this much of the list.
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 100 };
+// The padding also makes a short chat scroll once, from which FlashList learns its real offset.
 const CONTENT_STYLE = { paddingBottom: 8 };
 
 const getRowKey = (row: ChatRow) => row.key;
 // An outbox row keeps its cell when it becomes a message.
 const getRowType = (row: ChatRow) => (row.type === 'outbox' ? 'message' : row.type);
-
-function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distance <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-}
 
 interface MessageListProps {
   group: GroupData;
@@ -59,18 +53,19 @@ export function MessageList({
     scrollTarget,
   );
   const setVisibleRows = useReadTracking(group.id, useIsFocused());
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { isAtEnd, updateIsAtEnd, handleLayout } = useListEnd(listRef);
+  const isJumping = paging !== null && !paging.error && isJumpRequest(paging.request);
+  const isSettled = !isPositioning && !isJumping && !chat.isCatchingUp;
   const canPage = !isPositioning && !paging;
   const loadOlder = canPage && hasOlder ? () => showPage('older') : undefined;
   const loadNewer = canPage && hasNewer ? () => showPage('newer') : undefined;
 
-  // FlashList reports viewability by index, so it misses a row that replaces another.
-  useEffect(() => listRef.current?.recomputeViewableItems(), [listRef, rows]);
-
-  function handleViewableItems({ viewableItems }: { viewableItems: ViewToken<ChatRow>[] }) {
-    setVisibleRows(viewableItems.map((token) => token.item));
+  // `onViewableItemsChanged` compares indexes, so it would miss a row that replaces another.
+  function reportVisibleRows() {
+    const range = isSettled ? listRef.current?.computeVisibleIndices() : undefined;
+    setVisibleRows(range ? rows.slice(range.startIndex, range.endIndex + 1) : []);
     // `onStartReached` does not repeat after a page that adds no height, such as a blocked run.
-    if (viewableItems[0]?.index === 0) {
+    if (range?.startIndex === 0) {
       loadOlder?.();
     }
   }
@@ -94,7 +89,7 @@ export function MessageList({
   );
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         testID="messageList"
@@ -105,18 +100,20 @@ export function MessageList({
         initialScrollIndex={initialScrollIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
+          autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
         }}
         contentContainerStyle={CONTENT_STYLE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={handleViewableItems}
+        onCommitLayoutEffect={reportVisibleRows}
         onStartReachedThreshold={PAGING_THRESHOLD}
         onEndReachedThreshold={PAGING_THRESHOLD}
         onStartReached={loadOlder}
         onEndReached={loadNewer}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => {
+          updateIsAtEnd(nativeEvent);
+          reportVisibleRows();
+        }}
         onLoad={handleLoad}
       />
       {paging && <PagingStatus paging={paging} onRetry={() => showPage(paging.request)} />}

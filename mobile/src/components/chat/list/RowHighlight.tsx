@@ -28,10 +28,5 @@ export function RowHighlight({ target }: { target: ScrollTarget }) {
     opacity.set(withDelay(FADE_DELAY_MS, withTiming(0, FADE_CONFIG), ReduceMotion.Never));
   }, [opacity, target]);
 
-  return (
-    <Animated.View
-      testID="rowHighlight"
-      style={[StyleSheet.absoluteFill, { backgroundColor }, fadeStyle]}
-    />
-  );
+  return <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor }, fadeStyle]} />;
 }

@@ -35,7 +35,7 @@ export function MessageModals({ group, rows, modal, actions }: MessageModalsProp
 
   return (
     <>
-      <ScrimOverlay isOpen={openType === 'menu'} onClose={closeModal}>
+      <ScrimOverlay hidesScreen isOpen={openType === 'menu'} onClose={closeModal}>
         {row && modal?.type === 'menu' && (
           <MessageContextMenu group={group} row={row} anchor={modal.anchor} actions={actions} />
         )}

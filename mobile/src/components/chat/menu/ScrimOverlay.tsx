@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Overlay } from '@/components/modals/Overlay';
@@ -11,11 +11,13 @@ const ENTER_DURATION_MS = 200;
 
 interface ScrimOverlayProps {
   isOpen: boolean;
+  /** Fades the screen's content further, so that it does not compete with the children. */
+  hidesScreen?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
-function FadingScrim({ isOpen, onClose, children }: ScrimOverlayProps) {
+function FadingScrim({ isOpen, hidesScreen, onClose, children }: ScrimOverlayProps) {
   const { t } = useTranslation();
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -27,6 +29,7 @@ function FadingScrim({ isOpen, onClose, children }: ScrimOverlayProps) {
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      {hidesScreen && <View className="absolute inset-0 bg-backgroundBase opacity-80" />}
       <Pressable
         role="button"
         aria-label={t('common.close')}
@@ -46,9 +49,7 @@ export function ScrimOverlay(props: ScrimOverlayProps) {
   return (
     openProps && (
       <Overlay isOpen={isOpen} onClose={onClose}>
-        <FadingScrim isOpen={isOpen} onClose={onClose}>
-          {openProps.children}
-        </FadingScrim>
+        <FadingScrim {...openProps} isOpen={isOpen} />
       </Overlay>
     )
   );

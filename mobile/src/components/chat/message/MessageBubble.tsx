@@ -58,6 +58,8 @@ export function MessageBubble({
   const senderName = isOwn ? t('common.you') : getProfileName(t, row.sender);
   const quote = getQuoteContent(t, row);
   const showOriginal = quote ? () => actions.jumpToMessage(quote.sequence) : undefined;
+  // The padding makes up for the border, so that the text does not move.
+  const frameClassName = isBeingEdited ? 'border-2 px-2.5 py-1.5' : 'border px-[11px] py-[7px]';
 
   // A screen reader treats the bubble as one element, so its quote and links become actions.
   const screenReaderActions = [
@@ -89,7 +91,7 @@ export function MessageBubble({
         screenReaderActions.find(({ name }) => name === nativeEvent.actionName)?.run?.()
       }
       delayLongPress={LONG_PRESS_DELAY_MS}
-      className={`shrink gap-1 rounded-message border px-[11px] py-[7px] ${getBubbleClassName(isOwn, row.isFirstInGroup, isBeingEdited)}`}
+      className={`shrink gap-1 rounded-message ${frameClassName} ${getBubbleClassName(isOwn, row.isFirstInGroup, isBeingEdited)}`}
       style={{ maxWidth }}
       onLongPress={onOpenMenu}
     >
