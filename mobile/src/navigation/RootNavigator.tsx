@@ -1,6 +1,7 @@
 import { Provider } from 'react-redux';
 
 import { useAccount } from '@/account/AccountContext';
+import { CallProvider } from '@/calls/CallProvider';
 import { CallHost } from '@/components/call/CallHost';
 import { NotificationHandler } from '@/components/notifications/NotificationHandler';
 import { useDeviceStatus } from '@/hooks/useDeviceStatus';
@@ -42,9 +43,11 @@ export function RootNavigator() {
     case 'signedIn':
       return (
         <Provider store={state.client.store}>
-          <NavigationRoot>
-            <SignedInContent />
-          </NavigationRoot>
+          <CallProvider>
+            <NavigationRoot>
+              <SignedInContent />
+            </NavigationRoot>
+          </CallProvider>
         </Provider>
       );
   }
