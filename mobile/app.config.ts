@@ -13,6 +13,12 @@ import { apiUrl } from './src/services/apiUrl';
 const APPLICATION_ID = 'app.engawa';
 const { light, dark } = THEME_COLORS;
 
+// expo-notifications adds these to the app, where react-native-incall-manager finds them by name.
+const CALL_SOUNDS = [
+  './assets/sounds/incallmanager_ringback.mp3',
+  './assets/sounds/incallmanager_ringtone.mp3',
+];
+
 // Sentry's plugin uploads source maps, which fails a release build that has no Sentry project.
 const sentryPlugins = process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native'] : [];
 
@@ -46,7 +52,10 @@ const config: ExpoConfig = {
     'expo-image',
     'expo-image-picker',
     'expo-localization',
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: light.primaryFill }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: light.primaryFill, sounds: CALL_SOUNDS },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sharing',
     [

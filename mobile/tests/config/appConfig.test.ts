@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { BUNDLED_TABLES } from '@engawa/core/i18n/bundledTables';
@@ -57,6 +58,16 @@ test('no permission prompt has a straight quote, which prebuild does not escape'
 
 test('iOS keeps call audio running in the background', () => {
   expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
+});
+
+test.each(['ringback', 'ringtone'])('the app bundles the %s sound of calls', (soundName) => {
+  const soundPath = `./assets/sounds/incallmanager_${soundName}.mp3`;
+
+  expect(existsSync(path.join(__dirname, '../..', soundPath))).toBe(true);
+  expect(config.plugins).toContainEqual([
+    'expo-notifications',
+    expect.objectContaining({ sounds: expect.arrayContaining([soundPath]) }),
+  ]);
 });
 
 test('the Android manifest requests only permissions that the app uses', () => {

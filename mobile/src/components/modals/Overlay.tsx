@@ -13,20 +13,26 @@ import { BackHandler, Keyboard, View } from 'react-native';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
-const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+interface OverlayStack {
+  /** The last ID is the topmost overlay. */
+  openIds: string[];
+  setOpenIds: Dispatch<SetStateAction<string[]>>;
+}
 
-/** Renders overlays above `children`, and hides `children` from screen readers while one is open. */
+const OverlayStackContext = createContext<OverlayStack | null>(null);
+
+/** Renders overlays above `children`. A screen reader reaches only the topmost layer. */
 export function OverlayProvider({ children }: { children: ReactNode }) {
-  const [openCount, setOpenCount] = useState(0);
+  const [openIds, setOpenIds] = useState<string[]>([]);
 
   return (
-    <OverlayCountContext value={setOpenCount}>
+    <OverlayStackContext value={{ openIds, setOpenIds }}>
       <PortalProvider>
-        <View aria-hidden={openCount > 0} collapsable={false} className="flex-1">
+        <View aria-hidden={openIds.length > 0} collapsable={false} className="flex-1">
           {children}
         </View>
       </PortalProvider>
-    </OverlayCountContext>
+    </OverlayStackContext>
   );
 }
 
@@ -41,7 +47,8 @@ interface OverlayProps {
 
 export function Overlay({ isOpen, onClose, children }: OverlayProps) {
   const overlayId = useId();
-  const setOpenCount = useRequiredContext(OverlayCountContext, 'OverlayCountContext');
+  const { openIds, setOpenIds } = useRequiredContext(OverlayStackContext, 'OverlayStackContext');
+  const isCovered = openIds.slice(0, -1).includes(overlayId);
   const requestClose = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -49,23 +56,23 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps) {
       return;
     }
     Keyboard.dismiss();
-    setOpenCount((count) => count + 1);
+    setOpenIds((ids) => [...ids, overlayId]);
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
     });
     return () => {
       subscription.remove();
-      setOpenCount((count) => count - 1);
+      setOpenIds((ids) => ids.filter((id) => id !== overlayId));
     };
-  }, [isOpen, setOpenCount]);
+  }, [isOpen, overlayId, setOpenIds]);
 
   return (
     <Portal>
       {/* The portal host renders an array, where a missing key remounts the remaining overlays. */}
       <View
         key={overlayId}
-        aria-hidden={!isOpen}
+        aria-hidden={!isOpen || isCovered}
         pointerEvents={isOpen ? 'auto' : 'none'}
         collapsable={false}
         className="absolute inset-0"
