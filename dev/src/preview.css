@@ -6,7 +6,7 @@ body > div[style*='safe-area-inset-top'] {
 
 /* Inter stands in for the phone's system font. */
 #root :is([lang], input, textarea) {
-  font-family: Inter, system-ui, sans-serif;
+  font-family: Inter, 'Noto Color Emoji', system-ui, sans-serif;
 }
 
 /* A phone draws neither a focus ring around a text input nor a permanent scroll bar. */

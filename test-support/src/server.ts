@@ -82,14 +82,14 @@ export async function executeSql(
   return stdout.trim();
 }
 
-/** Waits for the code in the mail to `email` at `mailIndex`. The server needs `hasJobs`. */
+/** Waits for the code in the sign-in mail to `email` at `mailIndex`. The server needs `hasJobs`. */
 export function readSignInCode(server: ServerInfo, email: string, mailIndex = 0): Promise<string> {
   const prefix = `Mail to ${email}:`;
   return waitUntil(() => {
     const lines = readFileSync(server.logFile, 'utf8').split('\n');
-    const subject = lines
+    const codes = lines
       .filter((line) => line.startsWith(prefix))
-      [mailIndex]?.slice(prefix.length);
-    return subject?.match(/\d{6}/)?.[0];
+      .flatMap((line) => /\d{6}/.exec(line.slice(prefix.length)) ?? []);
+    return codes[mailIndex];
   });
 }

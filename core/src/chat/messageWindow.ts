@@ -21,7 +21,10 @@ export function containsSequence(window: MessageWindow, sequence: number): boole
   return start <= sequence && sequence <= end;
 }
 
-function refreshQuote(message: MessageData, original: MessageData | undefined): MessageData {
+export function refreshQuote<Reply extends Pick<MessageData, 'replyTo'>>(
+  message: Reply,
+  original: MessageData | undefined,
+): Reply {
   const quote = message.replyTo;
   if (!quote || !original || original.revision <= quote.revision) {
     return message;

@@ -1,8 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { QuoteData } from '../api/generated';
+import { updateQuotes } from '../chat/quotes';
 import type { LocalMedia } from '../media/localMedia';
-import { endMembership } from '../sync/actions';
+import { endMembership, isChangeAction } from '../sync/actions';
 
 export interface Draft {
   body: string;
@@ -34,6 +35,9 @@ export const draftsSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(endMembership, (state, { payload }) => {
       delete state.entries[payload.groupId];
+    });
+    builder.addMatcher(isChangeAction, (state, action) => {
+      updateQuotes(Object.values(state.entries), action);
     });
   },
   selectors: {

@@ -2,10 +2,12 @@ import { createSelector, createSlice, isAnyOf, type PayloadAction } from '@redux
 
 import type { AppError } from '../api/errors';
 import { api, type GroupData, type OwnProfileData } from '../api/generated';
+import { updateQuotes } from '../chat/quotes';
 import {
   applyChange,
   endMembership,
   type GroupChange,
+  isChangeAction,
   type MembershipEndReason,
   receiveChanges,
   receiveSnapshot,
@@ -118,6 +120,12 @@ export const groupsSlice = createSlice({
         if (reason !== 'unknown' || !state.endReasons[groupId]) {
           state.endReasons[groupId] = reason;
         }
+      })
+      .addMatcher(isChangeAction, (state, action) => {
+        updateQuotes(
+          Object.values(state.byId).flatMap((group) => group.lastMessage ?? []),
+          action,
+        );
       })
       .addMatcher(
         isAnyOf(

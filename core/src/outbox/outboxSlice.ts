@@ -1,8 +1,9 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type AppError, isTransientError } from '../api/errors';
+import { updateQuotes } from '../chat/quotes';
 import type { Draft } from '../drafts/draftsSlice';
-import { endMembership } from '../sync/actions';
+import { endMembership, isChangeAction } from '../sync/actions';
 
 const MAX_ATTEMPT_COUNT = 3;
 
@@ -78,6 +79,9 @@ export const outboxSlice = createSlice({
       Object.values(state.entries)
         .filter((entry) => entry.groupId === payload.groupId)
         .forEach((entry) => delete state.entries[entry.clientId]);
+    });
+    builder.addMatcher(isChangeAction, (state, action) => {
+      updateQuotes(Object.values(state.entries), action);
     });
   },
   selectors: {

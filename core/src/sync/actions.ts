@@ -1,5 +1,5 @@
 // Actions that more than one slice handles.
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
 import type { ServerEventPayloads } from '../api/events';
 import type {
@@ -25,6 +25,8 @@ export type MembershipEndReason = ServerEventPayloads['membership:end']['reason'
 export const applyChange = createAction<GroupChange>('sync/applyChange');
 
 export const receiveChanges = createAction<GroupChanges>('sync/receiveChanges');
+
+export const isChangeAction = isAnyOf(applyChange, receiveChanges);
 
 /** Replaces everything cached for a group. `group` was read before the other two. */
 export const receiveSnapshot = createAction<{
