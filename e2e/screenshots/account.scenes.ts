@@ -2,6 +2,7 @@ import { addGuest, callApi, createGroup, signInUser } from '@engawa/test-support
 import type { Page } from '@playwright/test';
 
 import { openChat } from '../support/appNavigation';
+import { suspendRequests } from '../support/pendingRequests';
 import { scene } from './scene';
 
 async function clickButton(app: Page, name: string): Promise<void> {
@@ -74,12 +75,11 @@ scene('account deletion', async ({ openApp, server, t, capture }) => {
   await clickButton(app, t('settings.deleteAccount.action'));
   await capture(app, 'account-delete');
 
-  const requestRelease = Promise.withResolvers<void>();
-  await app.route('**/users/me', (route) => requestRelease.promise.then(() => route.abort()));
+  const abortRequests = await suspendRequests(app, '**/users/me');
   await clickButton(app, t('settings.deleteAccount.action'));
   await capture(app, 'account-delete-pending');
 
-  requestRelease.resolve();
+  abortRequests();
   await app.getByRole('alert').waitFor();
   await capture(app, 'account-delete-failed');
 

@@ -12,6 +12,7 @@ import type { Page } from '@playwright/test';
 
 import { submitField } from '../support/forms';
 import { expireInvite, fillGroup, revokeInvite } from '../support/groupStates';
+import { suspendRequests } from '../support/pendingRequests';
 import { scene } from './scene';
 
 const GO_CLUB = {
@@ -31,12 +32,11 @@ scene('invite link in the app', async ({ openApp, server, t, capture }) => {
   const app = await openApp(generateEmail());
   const closeButton = app.getByRole('button', { name: t('common.close') });
 
-  const requestRelease = Promise.withResolvers<void>();
-  await app.route('**/invites/**', (route) => requestRelease.promise.then(() => route.abort()));
+  const abortRequests = await suspendRequests(app, '**/invites/**');
   await openLink(app, url, t('join.phone.joining'));
   await capture(app, 'link-invite-joining');
 
-  requestRelease.resolve();
+  abortRequests();
   await app.getByText(t('join.form.failed')).waitFor();
   await capture(app, 'link-invite-offline');
 

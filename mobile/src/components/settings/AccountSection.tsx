@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAccount } from '@/account/AccountContext';
+import { useCallContext } from '@/calls/CallContext';
 import { InlineAlert } from '@/components/feedback/InlineAlert';
 import { ConsequenceRow } from '@/components/lists/ConsequenceRow';
 import { ListItem } from '@/components/lists/ListItem';
@@ -16,6 +17,7 @@ import { ConfirmedActionRow } from './ConfirmedActionRow';
 function SignOutRow() {
   const { t } = useTranslation();
   const { signOut } = useAccount();
+  const { controller: callController } = useCallContext();
   const unsentCount = useAppSelector((state) => selectOutboxEntries(state).length);
 
   return (
@@ -27,7 +29,10 @@ function SignOutRow() {
         message: t('settings.signOut.message'),
         confirmLabel: t('settings.signOut.action'),
       }}
-      onConfirm={signOut}
+      onConfirm={() => {
+        callController.endCall();
+        return signOut();
+      }}
     >
       {unsentCount > 0 && (
         <InlineAlert
