@@ -109,6 +109,7 @@ scene('report sheet', async ({ openApp, server, t, capture }) => {
   await spamOption.click();
   await submitButton.click();
   await app.getByRole('heading', { name: t('moderation.report.duplicateTitle') }).waitFor();
+  await app.getByText(t('moderation.report.sent')).waitFor({ state: 'hidden' });
   await capture(app, 'report-duplicate');
 });
 

@@ -7,13 +7,14 @@ import {
   signInUser,
   type User,
 } from '@engawa/test-support/clients';
-import { generatePhoto, generatePortraitVideo, uploadFile } from '@engawa/test-support/media';
+import { uploadFile } from '@engawa/test-support/media';
 import { reportMember } from '@engawa/test-support/moderation';
 import type { ServerInfo } from '@engawa/test-support/server';
 import type { Page } from '@playwright/test';
 
 import { createOperator, openInbox, sendReportedMessage, SPAM_TEXT } from '../support/operators';
 import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/viewports';
+import { getPictures } from './mediaContent';
 import { scene } from './scene';
 
 const OTHER_REPORTS = [
@@ -33,8 +34,8 @@ async function createReports(server: ServerInfo): Promise<string[]> {
     await sendReportedMessage(await addMember(reporter, senderName), reporter, { body, reason });
     groupIds.push(reporter.groupId);
   }
-  const files = await Promise.all([generatePhoto(), generatePortraitVideo()]);
-  const uploads = await Promise.all(files.map((file) => uploadFile(spammer, file)));
+  const { mountain, video } = await getPictures();
+  const uploads = await Promise.all([mountain, video].map((file) => uploadFile(spammer, file)));
   await sendReportedMessage(spammer, await addMember(creator), {
     attachmentIds: uploads.map(({ id }) => id),
     detail: 'Joined from our poster’s QR code today and posted this right away.',

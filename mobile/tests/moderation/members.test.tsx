@@ -3,7 +3,13 @@ import { banMember, blockMember } from '@engawa/test-support/moderation';
 import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { openMessageMenu, pressButton } from '../support/userActions';
-import { createGroupWithGuest, failNextRequest, renderChat, renderMembers } from './setup';
+import {
+  createGroupWithGuest,
+  failNextRequest,
+  renderChat,
+  renderMembers,
+  waitForUnmount,
+} from './setup';
 
 test('a guest who joins appears in the open list with a guest badge', async () => {
   const { creator } = await createGroupWithGuest();
@@ -80,7 +86,8 @@ test('a failed removal is explained and can be retried', async () => {
   await pressButton('Remove member');
 
   expect(await screen.findByText('Sam was removed')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText('Sam')).toBeNull());
+  await waitForUnmount('Remove Sam?');
+  await waitFor(() => expect(screen.queryByText('Sam')).not.toBeOnTheScreen());
 });
 
 describe('a ban from the message menu', () => {
@@ -98,6 +105,7 @@ describe('a ban from the message menu', () => {
   async function confirmBan() {
     await pressButton('Ban member');
     await screen.findByText('Sam is banned');
+    await waitForUnmount('Ban Sam?');
   }
 
   test('keeps the messages by default', async () => {
@@ -136,6 +144,7 @@ test('unbanning the only banned member empties the banned list', async () => {
   await pressButton(/Banned members/);
   await pressButton('Unban Sam');
   await pressButton('Unban');
+  await waitForUnmount('Unban Sam?');
 
   expect(await screen.findByText('Nobody is banned')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { pressHardwareBack } from '../support/deviceEvents';
 import { renderApp } from '../support/renderApp';
 import { getServer } from '../support/server';
 import { openMessageMenu, pressButton } from '../support/userActions';
-import { createGroupWithGuest, failNextRequest, renderChat } from './setup';
+import { createGroupWithGuest, failNextRequest, renderChat, waitForUnmount } from './setup';
 
 const SPAM_TEXT = 'Earn $500 a day';
 const DETAIL_TEXT = 'Nobody knows them';
@@ -37,6 +37,7 @@ describe('reporting a message', () => {
     await pressButton('Send report');
 
     await screen.findByText(/Report sent/);
+    await waitForUnmount('Report message');
     const sql = `SELECT reason, detail FROM reports WHERE message_id = '${message.id}'`;
     expect(await waitFor(() => executeSql(getServer(), sql))).toBe(`spam|${DETAIL_TEXT}`);
   });
@@ -89,6 +90,7 @@ test("blocking from the message menu collapses the sender's messages", async () 
   await openMessageMenu(SPAM_TEXT);
   await pressButton('Block Sam');
   await pressButton('Block');
+  await waitForUnmount('Block Sam?');
 
   expect(await screen.findByText('Blocked member · 1 message')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { addGuest, createGroup, type User } from '@engawa/test-support/clients';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { openChat } from '../support/navigation';
 import { renderApp } from '../support/renderApp';
@@ -18,8 +18,15 @@ export async function renderChat(user: User) {
 
 export async function renderMembers(user: User) {
   await renderChat(user);
-  await pressButton(/^Go Club.*\d+ members?$/);
+  await pressButton(/\d+ members?$/);
   await screen.findByRole('heading', { name: 'Members' });
+}
+
+/** A closed sheet or dialog stays mounted during its exit animation. */
+export async function waitForUnmount(title: string) {
+  await waitFor(() =>
+    expect(screen.queryByText(title, { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
 }
 
 /** Fails the next request whose URL ends with `pathSuffix`, as a lost connection does. */

@@ -1,9 +1,10 @@
 import { useMemberList } from '@engawa/core/members/useMemberList';
 import { useMemberSelection } from '@engawa/core/members/useMemberSelection';
-import { lazy, Suspense, useState } from 'react';
+import { lazy, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdSearch } from 'react-icons/md';
 
+import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 import { ModerationFlow } from '@/components/moderation/ModerationFlow';
 import { Button } from '@/components/ui/Button';
 
@@ -55,15 +56,15 @@ export function MemberList({ groupId }: { groupId: string }) {
           onClick={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      <Suspense>
-        {selection.selectedMember && (
+      {selection.selectedMember && (
+        <LazyDialogBoundary onClose={selection.closeSheet}>
           <MemberSheet
             member={selection.selectedMember}
             onRequest={selection.openRequest}
             onClose={selection.closeSheet}
           />
-        )}
-      </Suspense>
+        </LazyDialogBoundary>
+      )}
       <ModerationFlow request={selection.request} onClose={selection.closeRequest} />
     </div>
   );

@@ -1,5 +1,7 @@
 import type { ModerationRequest } from '@engawa/core/moderation/moderationRequest';
-import { lazy, Suspense } from 'react';
+import { lazy } from 'react';
+
+import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 
 const BlockDialog = lazy(() => import('./BlockDialog'));
 const ReportDialog = lazy(() => import('./ReportDialog'));
@@ -12,10 +14,11 @@ interface ModerationFlowProps {
 
 /** Shows the report form or the block confirmation. A guest has no other moderation action. */
 export function ModerationFlow({ request, onClose }: ModerationFlowProps) {
+  if (!request) return null;
   return (
-    <Suspense>
-      {request?.action === 'report' && <ReportDialog request={request} onClose={onClose} />}
-      {request?.action === 'block' && <BlockDialog profile={request.profile} onClose={onClose} />}
-    </Suspense>
+    <LazyDialogBoundary onClose={onClose}>
+      {request.action === 'report' && <ReportDialog request={request} onClose={onClose} />}
+      {request.action === 'block' && <BlockDialog profile={request.profile} onClose={onClose} />}
+    </LazyDialogBoundary>
   );
 }

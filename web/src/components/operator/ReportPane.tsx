@@ -13,11 +13,11 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 
 import { EnforcementActions } from './EnforcementActions';
 import { buildInboxPath, type InboxLocation } from './inboxLocation';
+import { ReportBadges } from './ReportBadges';
 import { ReportEvidence } from './ReportEvidence';
 import { ReportFacts } from './ReportFacts';
 import { ReportHistory } from './ReportHistory';
 import { ReportPager } from './ReportPager';
-import { ReportStatusBadge } from './ReportStatusBadge';
 import { StatusActions } from './StatusActions';
 import type { ReportListState } from './useReportList';
 
@@ -83,7 +83,7 @@ export function ReportPane({ reportId, location, list }: ReportPaneProps) {
               <span>{t('operator.facts.title')}</span>
             )}
           </h2>
-          {report && <ReportStatusBadge status={report.status} />}
+          {report && <ReportBadges reason={report.reason} status={report.status} />}
         </div>
         {report && <ReportPager report={report} location={location} list={list} />}
       </div>

@@ -1,16 +1,12 @@
-import type { ReportReason, ReportSummaryData } from '@engawa/core/api/generated';
+import type { ReportSummaryData } from '@engawa/core/api/generated';
 import { formatMessageExcerpt } from '@engawa/core/moderation/reports';
 import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { MdFlag } from 'react-icons/md';
 import { Link } from 'wouter';
 
-import { StatusBadge } from '@/components/ui/StatusBadge';
 import { UserText } from '@/components/ui/UserText';
 
-import { ReportStatusBadge } from './ReportStatusBadge';
-
-const URGENT_REASONS: ReportReason[] = ['harassment', 'sexual', 'violence'];
+import { ReportBadges } from './ReportBadges';
 
 interface ReportRowProps {
   report: ReportSummaryData;
@@ -47,17 +43,10 @@ export function ReportRow({ report, path, timeText, isSelected, hasStatus }: Rep
           {timeText}
         </time>
       </span>
-      <UserText className="mt-0.5 block truncate text-bodyMedium text-textMuted">
+      <UserText className="mb-2 mt-0.5 block truncate text-bodyMedium text-textMuted">
         {excerpt}
       </UserText>
-      <span className="mt-2 flex flex-wrap gap-1.5">
-        <StatusBadge
-          icon={MdFlag}
-          tone={URGENT_REASONS.includes(report.reason) ? 'error' : 'neutral'}
-          label={t(`moderation.reasons.${report.reason}`)}
-        />
-        {hasStatus && <ReportStatusBadge status={report.status} />}
-      </span>
+      <ReportBadges reason={report.reason} status={hasStatus ? report.status : undefined} />
     </Link>
   );
 }
