@@ -16,7 +16,7 @@ from engawa.error_handlers import add_error_handlers
 from engawa.errors import ErrorBody
 from engawa.middleware import add_middleware
 from engawa.pages.web_client import WebClientFiles
-from engawa.realtime.backpressure import SendTimeoutMiddleware
+from engawa.realtime.send_queue import SendQueueMiddleware
 from engawa.realtime.server import create_socket_server
 from engawa.routers import EVENT_ROUTERS, HTTP_ROUTERS
 from engawa.settings import Settings
@@ -55,7 +55,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.context = AppContext(settings, adapters)
     app.state.socket_server = create_socket_server(app.state.context, EVENT_ROUTERS)
-    socket_app = SendTimeoutMiddleware(socketio.ASGIApp(app.state.socket_server))
+    socket_app = SendQueueMiddleware(socketio.ASGIApp(app.state.socket_server))
     # Starlette also accepts an ASGI application as the endpoint.
     app.router.add_websocket_route("/socket.io/", socket_app)  # type: ignore[arg-type]
     app.mount("/static", StaticFiles(packages=[("engawa.pages", "static")]))

@@ -11,6 +11,7 @@ import socketio
 
 from engawa.batching import Batcher
 from engawa.realtime.relay import Delivery, EventRelay
+from engawa.realtime.send_queue import SendQueue
 from engawa.schemas import SchemaT
 from engawa.settings import Settings
 
@@ -23,12 +24,6 @@ class ServerEvent(Generic[SchemaT]):
     payload_type: type[SchemaT]
 
 
-@dataclass(frozen=True)
-class SocketAddress:
-    server: engineio.AsyncServer
-    engineio_sid: str
-
-
 class EventEmitter:
     """Replaces `AsyncServer.emit`, which starts one task per recipient and waits for Redis."""
 
@@ -36,20 +31,20 @@ class EventEmitter:
         self._relay = EventRelay(settings)
         self._relay_batcher = Batcher(self._relay.publish_deliveries, RELAY_INTERVAL_SECONDS)
         self._listener: asyncio.Task[None] | None = None
-        self._sockets_by_session: dict[str, list[SocketAddress]] = {}
+        self._queues_by_session: dict[str, list[SendQueue]] = {}
 
     def start_listener(self) -> None:
         """Deliver the events of other processes. Only a process with sockets calls this."""
         self._listener = asyncio.create_task(self._deliver_relayed_events())
 
-    def add_socket(self, session_id: UUID, socket: SocketAddress) -> None:
-        self._sockets_by_session.setdefault(str(session_id), []).append(socket)
+    def add_socket(self, session_id: UUID, queue: SendQueue) -> None:
+        self._queues_by_session.setdefault(str(session_id), []).append(queue)
 
-    def remove_socket(self, session_id: UUID, socket: SocketAddress) -> None:
-        sockets = self._sockets_by_session[str(session_id)]
-        sockets.remove(socket)
-        if not sockets:
-            del self._sockets_by_session[str(session_id)]
+    def remove_socket(self, session_id: UUID, queue: SendQueue) -> None:
+        queues = self._queues_by_session[str(session_id)]
+        queues.remove(queue)
+        if not queues:
+            del self._queues_by_session[str(session_id)]
 
     async def emit_event(
         self, event: ServerEvent[SchemaT], payload: SchemaT, session_ids: Sequence[UUID]
@@ -60,7 +55,7 @@ class EventEmitter:
         )
         delivery = Delivery(packet.encode(), [str(session_id) for session_id in session_ids])
         self._relay_batcher.add_item(delivery)
-        await self._send_to_local_sockets(delivery)
+        self._send_to_local_sockets(delivery)
         # A worker's event loop stops between jobs, so it cannot publish in the background.
         if self._listener is None:
             await self._relay_batcher.flush_items()
@@ -74,15 +69,11 @@ class EventEmitter:
 
     async def _deliver_relayed_events(self) -> None:
         async for delivery in self._relay.receive_deliveries():
-            await self._send_to_local_sockets(delivery)
+            self._send_to_local_sockets(delivery)
 
-    async def _send_to_local_sockets(self, delivery: Delivery) -> None:
+    def _send_to_local_sockets(self, delivery: Delivery) -> None:
         packet = engineio.packet.Packet(engineio.packet.MESSAGE, delivery.packet)
-        # A copy, since sending to a socket whose ping has timed out removes that socket.
-        sockets = [
-            socket
-            for session_id in delivery.session_ids
-            for socket in self._sockets_by_session.get(session_id, ())
-        ]
-        for socket in sockets:
-            await socket.server.send_packet(socket.engineio_sid, packet)
+        message = {"type": "websocket.send", "text": packet.encode()}
+        for session_id in delivery.session_ids:
+            for queue in self._queues_by_session.get(session_id, ()):
+                queue.put_message(message)

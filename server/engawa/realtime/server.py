@@ -13,8 +13,8 @@ from engawa.auth.sessions import authenticate_token
 from engawa.context import AppContext
 from engawa.error_handlers import build_validation_error, convert_exception
 from engawa.errors import ApiError, ErrorCode
-from engawa.realtime.emitter import SocketAddress
 from engawa.realtime.routing import ClientEvent, EventRequest, EventRouter
+from engawa.realtime.send_queue import SendQueue, get_send_queue
 from engawa.schemas import Schema
 
 # Each event runs in its own task, so this bounds the memory and connections one socket can hold.
@@ -24,7 +24,7 @@ MAX_PENDING_EVENT_COUNT = 100
 @dataclass
 class ConnectedSocket:
     session_id: UUID
-    address: SocketAddress
+    send_queue: SendQueue
     pending_event_count: int = 0
 
 
@@ -45,12 +45,11 @@ def parse_payload(event: ClientEvent, arguments: Sequence[object]) -> Schema:
 
 
 class SocketDispatcher:
-    def __init__(self, context: AppContext, server: socketio.AsyncServer) -> None:
+    def __init__(self, context: AppContext) -> None:
         self._context = context
-        self._server = server
         self._socket_by_sid: dict[str, ConnectedSocket] = {}
 
-    async def handle_connect(self, sid: str, environ: object, auth: object = None) -> None:
+    async def handle_connect(self, sid: str, environ: dict[str, Any], auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
             async with self._context.open_database() as db:
@@ -62,13 +61,13 @@ class SocketDispatcher:
             raise socketio.exceptions.ConnectionRefusedError(
                 body.code.value, body.model_dump(mode="json")
             ) from None
-        address = SocketAddress(self._server.eio, self._server.manager.eio_sid_from_sid(sid, "/"))
-        self._socket_by_sid[sid] = ConnectedSocket(caller.session_id, address)
-        self._context.emitter.add_socket(caller.session_id, address)
+        send_queue = get_send_queue(environ["asgi.scope"])
+        self._socket_by_sid[sid] = ConnectedSocket(caller.session_id, send_queue)
+        self._context.emitter.add_socket(caller.session_id, send_queue)
 
     async def handle_disconnect(self, sid: str, reason: str) -> None:
         if socket := self._socket_by_sid.pop(sid, None):
-            self._context.emitter.remove_socket(socket.session_id, socket.address)
+            self._context.emitter.remove_socket(socket.session_id, socket.send_queue)
 
     async def handle_event(
         self, event: ClientEvent, sid: str, *arguments: object
@@ -103,7 +102,7 @@ def create_socket_server(
         max_http_buffer_size=context.settings.max_request_bytes,
         allow_binary_packets=False,
     )
-    dispatcher = SocketDispatcher(context, server)
+    dispatcher = SocketDispatcher(context)
     server.on("connect", dispatcher.handle_connect)
     server.on("disconnect", dispatcher.handle_disconnect)
     for router in routers:

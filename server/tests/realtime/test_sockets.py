@@ -9,7 +9,7 @@ from websockets.asyncio.client import connect
 from engawa.auth.sessions import decode_token
 from engawa.groups.membership import lock_group
 from engawa.messages.schemas import MESSAGE_NEW, MessageData
-from engawa.realtime import backpressure, server
+from engawa.realtime import server
 from tests.support.clients import wait_until
 from tests.support.messages import (
     request_deletion,
@@ -105,10 +105,7 @@ async def test_handshakes_beyond_the_pool_size_wait_for_a_connection(backend, cr
     assert all(socket.client.connected for socket in sockets)
 
 
-async def test_client_that_stops_reading_loses_its_queue_and_its_socket(
-    backend, creator, guest, monkeypatch
-):
-    monkeypatch.setattr(backpressure, "SEND_TIMEOUT_SECONDS", 0.1)
+async def test_client_that_stops_reading_loses_its_queue_and_its_socket(backend, creator, guest):
     message = MessageData.model_validate(await creator.send_message("😀" * 4000))
     session_id = decode_token(backend.settings, guest.token)
     url = backend.url.replace("http", "ws") + "/socket.io/?EIO=4&transport=websocket"
