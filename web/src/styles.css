@@ -4,6 +4,7 @@
 
 @layer base {
   :root {
+    --pop-scale: 0.95;
     --rise-distance: 8px;
     --sheet-distance: 100%;
   }
@@ -34,6 +35,7 @@
 
   @media (prefers-reduced-motion: reduce) {
     :root {
+      --pop-scale: 1;
       --rise-distance: 0;
       --sheet-distance: 0;
     }
@@ -65,6 +67,63 @@
 
   .text-link {
     @apply pressable rounded-sm text-primaryForeground underline underline-offset-2;
+  }
+
+  /* A hidden copy of `data-value` gives the text area its height, up to five lines. */
+  .growing-field {
+    @apply grid grid-cols-1;
+  }
+
+  .growing-field::after {
+    @apply invisible overflow-hidden whitespace-pre-wrap;
+    content: attr(data-value) ' ';
+  }
+
+  .growing-field::after,
+  .growing-field > textarea {
+    @apply col-start-1 row-start-1 max-h-32 py-[9px] ps-4;
+  }
+
+  .message-row {
+    transition: background-color 1200ms ease-out;
+  }
+
+  .message-row[aria-current] {
+    @apply bg-primaryContainer transition-none;
+  }
+
+  .message-toolbar {
+    @apply pointer-events-none opacity-0;
+  }
+
+  .message-row:focus-visible .message-toolbar,
+  .message-toolbar:has(:focus-visible) {
+    @apply opacity-100;
+  }
+
+  @media (hover: hover) {
+    .message-toolbar {
+      @apply pointer-events-auto;
+    }
+
+    .message-row:hover .message-toolbar {
+      @apply opacity-100;
+    }
+  }
+
+  .message-gestures {
+    touch-action: pan-y pinch-zoom;
+  }
+
+  @media (pointer: coarse) {
+    .message-gestures {
+      @apply select-none;
+      -webkit-touch-callout: none;
+    }
+
+    .message-toolbar {
+      @apply absolute;
+    }
   }
 
   .dialog-transition,

@@ -4,6 +4,7 @@ import type {
   GuestJoin,
   GuestMembershipLookup,
   GuestSession,
+  GuestSessionCreate,
   InviteMembership,
   InvitePreview,
 } from '@engawa/core/api/generated';
@@ -28,4 +29,9 @@ export function fetchGuestGroups(): Promise<GroupPage> {
 export function joinAsGuest(inviteToken: string, displayName: string): Promise<GuestSession> {
   const body: GuestJoin = { inviteToken, displayName, deviceKey: getOrCreateDeviceKey() };
   return sendRequest({ url: '/guests/join', method: 'POST', body });
+}
+
+export function createGuestSession(groupId: string): Promise<GuestSession> {
+  const body: GuestSessionCreate = { groupId, deviceKey: getOrCreateDeviceKey() };
+  return sendRequest({ url: '/guests/session', method: 'POST', body });
 }

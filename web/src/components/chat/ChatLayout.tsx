@@ -1,0 +1,36 @@
+import type { GroupData } from '@engawa/core/api/generated';
+import { lazy, Suspense } from 'react';
+
+import { NotificationHandler } from '@/components/notifications/NotificationHandler';
+import { useMediaQuery } from '@/hooks/useMediaQuery';
+import { fitToVisualViewport } from '@/utils/visualViewport';
+
+import { ChatPane } from './ChatPane';
+
+const GroupPane = lazy(() => import('@/components/group/GroupPane'));
+const MembersPane = lazy(() => import('@/components/group/MembersPane'));
+
+export function ChatLayout({ group }: { group: GroupData }) {
+  const hasGroupPane = useMediaQuery('tablet');
+  const hasMembersPane = useMediaQuery('desktop');
+  return (
+    <div ref={fitToVisualViewport} className="fixed inset-0 flex">
+      <NotificationHandler groupId={group.id} />
+      {hasGroupPane && (
+        <div className="w-[340px] shrink-0 border-e bg-backgroundGrouped">
+          <Suspense>
+            <GroupPane group={group} />
+          </Suspense>
+        </div>
+      )}
+      <ChatPane group={group} />
+      {hasMembersPane && (
+        <div className="w-[264px] shrink-0 border-s">
+          <Suspense>
+            <MembersPane group={group} />
+          </Suspense>
+        </div>
+      )}
+    </div>
+  );
+}

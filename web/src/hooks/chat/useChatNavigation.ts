@@ -1,0 +1,48 @@
+import type { GroupData } from '@engawa/core/api/generated';
+import type { PageRequest } from '@engawa/core/chat/messageWindow';
+import { useChat } from '@engawa/core/chat/useChat';
+import { useCallback, useEffect, useState } from 'react';
+
+const HIGHLIGHT_DURATION_MS = 1600;
+
+/** A number is a message's sequence. `unread` means `end` when there is no unread divider. */
+export type ScrollTarget = 'unread' | 'end' | number;
+
+/** Adds the position to which the list has to scroll to `useChat`. */
+export function useChatNavigation(group: GroupData) {
+  const { loadPage, ...chat } = useChat(group);
+  const [scrollTarget, setScrollTarget] = useState<ScrollTarget | null>('unread');
+  const [highlightedSequence, setHighlightedSequence] = useState<number | null>(null);
+
+  const showPage = useCallback(
+    (request: PageRequest) =>
+      void loadPage(request).then((isLoaded) => {
+        if (isLoaded && request === 'latest') {
+          setScrollTarget('end');
+        } else if (isLoaded && typeof request === 'object') {
+          setScrollTarget(request.aroundSequence);
+          setHighlightedSequence(request.aroundSequence);
+        }
+      }),
+    [loadPage],
+  );
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHighlightedSequence(null), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [highlightedSequence]);
+
+  return {
+    ...chat,
+    scrollTarget,
+    highlightedSequence,
+    showPage,
+    clearScrollTarget: useCallback(() => setScrollTarget(null), []),
+    jumpToMessage: useCallback(
+      (aroundSequence: number) => showPage({ aroundSequence }),
+      [showPage],
+    ),
+  };
+}
+
+export type ChatNavigation = ReturnType<typeof useChatNavigation>;

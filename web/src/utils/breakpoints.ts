@@ -1,0 +1,1 @@
+export const BREAKPOINTS = { tablet: '720px', desktop: '1100px' };
