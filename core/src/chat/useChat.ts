@@ -37,7 +37,7 @@ function requestPage(groupId: string, request: PageRequest): AppThunk<Promise<vo
   };
 }
 
-function buildUnreadMarker({ unreadCount, currentProfile }: GroupData): UnreadMarker | null {
+export function buildUnreadMarker({ unreadCount, currentProfile }: GroupData): UnreadMarker | null {
   const { lastReadSequence } = currentProfile;
   return unreadCount > 0 ? { lastReadSequence, count: unreadCount } : null;
 }
@@ -50,7 +50,7 @@ export function useChat(group: GroupData) {
   const groupId = group.id;
   const dispatch = useAppDispatch();
   const chat = useAppSelector((state) => selectChat(state, groupId));
-  const [unreadMarker] = useState(() => buildUnreadMarker(group));
+  const [unreadMarker, setUnreadMarker] = useState(() => buildUnreadMarker(group));
   const [initialRequest] = useState<PageRequest>(
     unreadMarker ? { aroundSequence: unreadMarker.lastReadSequence } : 'latest',
   );
@@ -101,5 +101,6 @@ export function useChat(group: GroupData) {
     hasNewer: chat?.hasNewer ?? false,
     paging,
     loadPage,
+    setUnreadMarker,
   };
 }
