@@ -10,6 +10,7 @@ from engawa.erasure.router import router as erasure_router
 from engawa.groups.events import events as groups_events
 from engawa.groups.router import router as groups_router
 from engawa.guests.router import router as guests_router
+from engawa.invites.events import events as invites_events
 from engawa.invites.router import router as invites_router
 from engawa.mail.tasks import jobs as mail_jobs
 from engawa.media.router import router as media_router
@@ -60,6 +61,7 @@ HTTP_ROUTERS = [
 EVENT_ROUTERS = [
     auth_events,
     groups_events,
+    invites_events,
     transfers_events,
     messages_events,
     receipts_events,

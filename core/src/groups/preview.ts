@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 
 import type { AttachmentKind, GroupData } from '../api/generated';
 import { getMessagePreview } from '../chat/messagePreview';
-import type { Draft } from '../drafts/draftsSlice';
 import type { OutboxEntry } from '../outbox/outboxSlice';
 import { getProfileName } from '../profiles/names';
 import { isBlank } from '../text/characters';
@@ -18,8 +17,8 @@ export interface GroupPreview {
 
 export interface PreviewSources {
   group: Pick<GroupData, 'currentProfile' | 'lastMessage' | 'lastMessageSender'>;
-  draft: Draft;
-  unsentEntry: OutboxEntry | undefined;
+  draft: MessageContent;
+  unsentEntry: (MessageContent & Pick<OutboxEntry, 'error'>) | undefined;
 }
 
 interface MessageContent {

@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { api, type InviteData } from '../api/generated';
+import { getServerEventAction } from '../realtime/events';
 import { endMembership } from '../sync/actions';
 
 /** Persisted, so that the last known invite can be shown without a connection. */
@@ -28,6 +29,9 @@ export const invitesSlice = createSlice({
   reducers: {},
   extraReducers: (builder) => {
     builder
+      .addCase(getServerEventAction('invite:update'), (state, { payload }) =>
+        storeInvite(state, payload.groupId, payload.invite),
+      )
       .addCase(endMembership, (state, { payload }) => {
         delete state.byGroupId[payload.groupId];
       })

@@ -51,10 +51,13 @@ async def create_group(
     """Create the group, its first invite and the creator's incomplete profile.
 
     The group ID is derived from `client_id`, so a repeated request returns the same group.
+    Until the setup is complete it also saves its text, which the user may have corrected.
     """
     group_id = uuid5(user_id, str(request.client_id))
     await lock_user(db, user_id)
-    if await db.get(Group, group_id):
+    if group := await db.get(Group, group_id, with_for_update=True):
+        if group.member_count == 0:
+            group.name, group.description = request.name, request.description
         return group_id
     await check_group_limit(db, settings, user_id)
     db.add(

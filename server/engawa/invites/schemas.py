@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from engawa.realtime.emitter import ServerEvent
 from engawa.schemas import Schema
 
 
@@ -11,6 +12,11 @@ class InviteData(Schema):
     url: str
     expires_at: datetime
     is_expired: bool
+
+
+class InviteChange(Schema):
+    group_id: UUID
+    invite: InviteData
 
 
 class InvitePreview(Schema):
@@ -26,3 +32,6 @@ class InviteMembership(Schema):
     group_id: UUID | None = Field(description="Set when the caller is already in the group.")
     display_name: str | None
     is_banned: bool
+
+
+INVITE_UPDATE = ServerEvent("invite:update", InviteChange)

@@ -56,6 +56,25 @@ async def test_concurrent_requests_with_one_client_id_create_one_group(user):
     assert await list_group_names(user) == ["Go Club"]
 
 
+async def test_retry_saves_a_corrected_name(user):
+    client_id = str(uuid4())
+    await request_group_creation(user, clientId=client_id, name="Go Clbu")
+
+    await request_group_creation(user, clientId=client_id, name="Go Club")
+
+    assert await list_group_names(user) == ["Go Club"]
+
+
+async def test_retry_after_the_setup_changes_nothing(user):
+    client_id = str(uuid4())
+    group = read_json(await request_group_creation(user, clientId=client_id, name="Go Club"))
+    await user.http.put(f"/groups/{group['id']}/profile", json={"displayName": "Ken"})
+
+    await request_group_creation(user, clientId=client_id, name="Choir")
+
+    assert await list_group_names(user) == ["Go Club"]
+
+
 async def test_client_id_of_another_user_creates_a_separate_group(backend, user):
     client_id = str(uuid4())
     await request_group_creation(await backend.sign_in_user(), clientId=client_id, name="Choir")

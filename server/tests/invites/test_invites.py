@@ -59,6 +59,14 @@ async def test_every_member_gets_the_same_invite(creator, member, guest):
     assert len({await client.get_invite_token() for client in (creator, member, guest)}) == 1
 
 
+async def test_replacement_reaches_the_members(creator, guest):
+    socket = await guest.connect_socket()
+
+    invite = await replace_invite(creator)
+
+    assert (await socket.wait_for_event("invite:update"))["invite"] == invite
+
+
 async def test_only_the_creator_replaces_the_invite(member):
     response = await member.http.post(f"{member.group_path}/invite")
 
