@@ -161,6 +161,7 @@ scene('guest meeting on a phone', async ({ page, server, t, capture }) => {
 
   await banner.click();
   await clickButton(page, t('meetings.answers.going'));
+  await page.getByRole('heading', { level: 3 }).scrollIntoViewIfNeeded();
   await capture(page, 'web-meeting-dialog');
 
   await planMeeting(creator, buildLadderMeeting(-2));

@@ -3,6 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import { type AppError, toAppError } from '../api/errors';
 import type { GroupData, MeetingData, RsvpAnswer } from '../api/generated';
 import { selectProfiles } from '../chat/chatsSlice';
+import { selectIsOnline } from '../realtime/connectionSlice';
 import { getServerEventAction } from '../realtime/events';
 import type { AppThunk } from '../store/context';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -32,7 +33,11 @@ export interface RsvpState {
 }
 
 function sendRsvp(request: RsvpRequest): AppThunk<Promise<RsvpAttempt>> {
-  return async (dispatch, _getState, { connection }) => {
+  return async (dispatch, getState, { connection }) => {
+    // An answer often follows a launch from a notification, before the socket has connected.
+    if (!selectIsOnline(getState())) {
+      await connection.restartSocket();
+    }
     try {
       const meeting = await connection.emitEvent('rsvp:set', request);
       dispatch(getServerEventAction('rsvp:set')(meeting));

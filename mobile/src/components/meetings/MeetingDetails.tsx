@@ -43,9 +43,9 @@ export function MeetingDetails({ meeting, isPast }: { meeting: MeetingData; isPa
 
   return (
     <View className="gap-2 p-4">
-      <View className="mb-1.5 flex-row items-center gap-3">
+      <View className="mb-1.5 flex-row items-start gap-3">
         <DateTile date={meeting.startsAt} isPast={isPast} />
-        <View className="flex-1">
+        <View className="flex-1 pt-0.5">
           <AppText role="heading" variant="headlineSmall">
             {meeting.title}
           </AppText>

@@ -2,6 +2,7 @@ import type { GroupData, MeetingData } from '@engawa/core/api/generated';
 import { useRsvp } from '@engawa/core/meetings/useRsvp';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/lists/Card';
@@ -24,6 +25,7 @@ interface MeetingViewProps {
 
 export function MeetingView({ group, meeting, onEdit }: MeetingViewProps) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const rsvp = useRsvp(group, meeting);
   const { hasStarted } = rsvp;
 
@@ -40,8 +42,12 @@ export function MeetingView({ group, meeting, onEdit }: MeetingViewProps) {
   );
 
   return (
-    <Screen isGrouped header={<TopAppBar title={title} actions={editButton} />}>
-      <ScrollView contentContainerClassName="gap-3 p-4">
+    <Screen
+      isGrouped
+      hasBottomInset={false}
+      header={<TopAppBar title={title} actions={editButton} />}
+    >
+      <ScrollView contentContainerClassName="gap-3 px-4 pb-1 pt-4">
         <Card dividerInset={0}>
           <MeetingDetails meeting={meeting} isPast={hasStarted} />
           <View className="gap-2.5 px-4 pb-4 pt-3.5">
@@ -60,6 +66,7 @@ export function MeetingView({ group, meeting, onEdit }: MeetingViewProps) {
           <AppButton icon="event-repeat" label={t('meetings.planNext')} onPress={onEdit} />
         )}
         <AttendanceCard attendance={rsvp.attendance} />
+        <View style={{ height: insets.bottom }} />
       </ScrollView>
     </Screen>
   );

@@ -14,14 +14,13 @@ import { SelectionScaleView } from '@/components/ui/SelectionScaleView';
 import { playHaptic } from '@/utils/haptics';
 
 const OPTION_HEIGHT = 40;
-// The options are equally wide unless a label needs more, and wrap at large text sizes.
+// A long label widens its option, and large text wraps the row.
 const OPTION_STYLE = { flexGrow: 1, minWidth: '28%' } as const;
 
 function RsvpOption({ answer, rsvp }: { answer: RsvpAnswer; rsvp: RsvpState }) {
   const { t } = useTranslation();
   const isSelected = rsvp.answer === answer;
   const selectedClassName = answer === 'going' ? 'bg-positiveFill' : 'bg-inverseContainer';
-  const unselectedColor = rsvp.canAnswer ? 'textPrimary' : 'textMuted';
 
   function selectAnswer() {
     if (!isSelected) {
@@ -45,7 +44,7 @@ function RsvpOption({ answer, rsvp }: { answer: RsvpAnswer; rsvp: RsvpState }) {
         <AppText
           variant="bodyMedium"
           weight="semibold"
-          color={isSelected ? 'textOnFill' : unselectedColor}
+          color={isSelected ? 'textOnFill' : 'textPrimary'}
         >
           {t(`meetings.answers.${answer}`)}
         </AppText>

@@ -9,6 +9,7 @@ import { MdChevronRight, MdEvent } from 'react-icons/md';
 import { CardSection } from '@/components/ui/Card';
 import { ListItem } from '@/components/ui/ListItem';
 
+import { CalendarLink } from './CalendarLink';
 import { MeetingDetails } from './MeetingDetails';
 import { RsvpSelector } from './RsvpSelector';
 import { useMeetingDialog } from './useMeetingDialog';
@@ -17,6 +18,7 @@ function PlannedMeetingCard({ group, meeting }: { group: GroupData; meeting: Mee
   const { t } = useTranslation();
   const { dialog, openDialog } = useMeetingDialog(group.id);
   const rsvp = useRsvp(group, meeting);
+  const mayAttend = !rsvp.hasStarted && (rsvp.answer === 'going' || rsvp.answer === 'maybe');
 
   return (
     <>
@@ -24,6 +26,7 @@ function PlannedMeetingCard({ group, meeting }: { group: GroupData; meeting: Mee
         <div className="flex flex-col gap-3.5 p-3.5">
           <MeetingDetails meeting={meeting} isPast={rsvp.hasStarted} />
           <RsvpSelector rsvp={rsvp} />
+          {mayAttend && <CalendarLink groupId={group.id} />}
         </div>
         <ListItem
           title={formatAnswerCounts(t, rsvp.attendance)}

@@ -5,36 +5,16 @@ import { useRsvp } from '@engawa/core/meetings/useRsvp';
 import { useUpcomingMeeting } from '@engawa/core/meetings/useUpcomingMeeting';
 import { useAppSelector } from '@engawa/core/store/hooks';
 import { useTranslation } from 'react-i18next';
-import { MdEditCalendar, MdEvent } from 'react-icons/md';
+import { MdEvent } from 'react-icons/md';
 
-import { LinkButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyStateView } from '@/components/ui/EmptyStateView';
 import { Modal } from '@/components/ui/Modal';
 
 import { AttendanceSection } from './AttendanceSection';
+import { CalendarLink } from './CalendarLink';
 import { MeetingDetails } from './MeetingDetails';
 import { RsvpSelector } from './RsvpSelector';
-
-/** The guest's cookie authenticates the download. */
-function CalendarLink({ groupId }: { groupId: string }) {
-  const { t } = useTranslation();
-  return (
-    <div className="flex flex-col gap-1.5">
-      <LinkButton
-        download
-        isCompact
-        variant="tonal"
-        icon={MdEditCalendar}
-        label={t('meetings.addToCalendar')}
-        href={`/groups/${groupId}/meeting.ics`}
-      />
-      <p className="text-balance text-center text-bodySmall text-textMuted">
-        {t('meetings.calendarHint')}
-      </p>
-    </div>
-  );
-}
 
 function MeetingContent({ group, meeting }: { group: GroupData; meeting: MeetingData }) {
   const rsvp = useRsvp(group, meeting);

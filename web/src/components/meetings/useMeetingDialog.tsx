@@ -1,4 +1,6 @@
-import { lazy, Suspense, useState } from 'react';
+import { lazy, useState } from 'react';
+
+import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 
 const MeetingDialog = lazy(async () => ({
   default: (await import('./MeetingDialog')).MeetingDialog,
@@ -6,10 +8,11 @@ const MeetingDialog = lazy(async () => ({
 
 export function useMeetingDialog(groupId: string) {
   const [isOpen, setIsOpen] = useState(false);
+  const closeDialog = () => setIsOpen(false);
   const dialog = isOpen && (
-    <Suspense>
-      <MeetingDialog groupId={groupId} onClose={() => setIsOpen(false)} />
-    </Suspense>
+    <LazyDialogBoundary onClose={closeDialog}>
+      <MeetingDialog groupId={groupId} onClose={closeDialog} />
+    </LazyDialogBoundary>
   );
   return { dialog, openDialog: () => setIsOpen(true) };
 }
