@@ -1,6 +1,6 @@
 """Generates photos and videos for tests and benchmarks.
 
-Each picture is blue with a red top-left quadrant, so that a test can check its orientation.
+The default picture is blue with a red top-left quadrant, so a test can check its orientation.
 """
 
 import os
@@ -11,10 +11,14 @@ from tempfile import NamedTemporaryFile
 
 import av
 import typer
-from PIL import Image
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+from dev.demo.pictures import encode_picture, open_picture
 
 FRAME_RATE = 10
 AUDIO_SAMPLE_RATE = 48_000
+NOISE_SIZE = (1280, 720)
 VIDEO_LOCATION = "+35.6586+139.7454/"
 ENCODER_OPTIONS = {
     "libx264": {"preset": "superfast"},
@@ -61,6 +65,7 @@ def generate_video(
     is_mirrored: bool = False,
     pixel_format: str = "yuv420p",
     container_options: Mapping[str, str] | None = None,
+    picture: Image.Image | None = None,
 ) -> bytes:
     """Generate a video with location metadata. `rotation` is in degrees counterclockwise."""
     with NamedTemporaryFile() as file:
@@ -73,7 +78,7 @@ def generate_video(
             video.cctx.width, video.cctx.height = size
             video.cctx.pix_fmt = pixel_format
             video.set_display_rotation(rotation, hflip=is_mirrored)
-            frame = av.VideoFrame.from_image(draw_picture(size))
+            frame = av.VideoFrame.from_image(ImageOps.fit(picture or draw_picture(size), size))
             for index in range(round(seconds * FRAME_RATE)):
                 frame.pts = index
                 output.mux(video.encode(frame))
@@ -86,7 +91,37 @@ def generate_video(
 
 @cli.command("photo")
 def write_photo(output_path: Path, width: int, height: int, noise: bool = False) -> None:
-    output_path.write_bytes(encode_image(draw_picture((width, height), noise), quality=80))
+    """Write the format that the path's extension names. A PNG is transparent instead of blue."""
+    register_heif_opener()
+    picture = draw_picture((width, height), noise)
+    if output_path.suffix == ".png":
+        picture.putalpha(picture.getchannel("R"))
+    picture.save(output_path, quality=80)
+
+
+@cli.command("illustration")
+def write_illustration(output_path: Path, name: str) -> None:
+    """Write a picture of the demo content: as a JPEG, or as a video for a .mp4 path."""
+    if output_path.suffix == ".mp4":
+        picture = Image.open(open_picture(name))
+        content = generate_video(audio_codec=None, size=(480, 540), seconds=42, picture=picture)
+    else:
+        content = encode_picture(name)
+    output_path.write_bytes(content)
+
+
+@cli.command("large-video")
+def write_large_video(output_path: Path, byte_count: int) -> None:
+    """Write H.264 noise that exceeds `byte_count` by at most one frame."""
+    with av.open(output_path, "w") as output:
+        options = {"preset": "ultrafast", "tune": "zerolatency", "qp": "10"}
+        video = output.add_stream("libx264", FRAME_RATE, options)
+        video.cctx.width, video.cctx.height = NOISE_SIZE
+        written_count = 0
+        while written_count < byte_count:
+            packets = video.encode(av.VideoFrame.from_image(draw_picture(NOISE_SIZE, True)))
+            written_count += sum(packet.size for packet in packets)
+            output.mux(packets)
 
 
 @cli.command("portrait-video")

@@ -37,6 +37,8 @@ export function AttachmentGrid({ message, width, onLongPress }: AttachmentGridPr
           attachment={item}
           isSmall={isSmall}
           isCovered={hiddenCount > 0}
+          accessibilityActions={[{ name: 'longpress', label: t('chat.message.actions') }]}
+          onAccessibilityAction={onLongPress}
           delayLongPress={LONG_PRESS_DELAY_MS}
           onLongPress={onLongPress}
           onPress={() => openViewer(index)}

@@ -1,7 +1,8 @@
-import { lazy, Suspense, useState } from 'react';
+import { lazy, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdChevronRight, MdPhotoLibrary } from 'react-icons/md';
 
+import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 import { ListItem } from '@/components/ui/ListItem';
 
 const GroupMediaDialog = lazy(async () => ({
@@ -11,6 +12,7 @@ const GroupMediaDialog = lazy(async () => ({
 export function GroupMediaRow({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const closeDialog = () => setIsOpen(false);
 
   return (
     <>
@@ -20,9 +22,11 @@ export function GroupMediaRow({ groupId }: { groupId: string }) {
         trailingIcon={MdChevronRight}
         onClick={() => setIsOpen(true)}
       />
-      <Suspense>
-        {isOpen && <GroupMediaDialog groupId={groupId} onClose={() => setIsOpen(false)} />}
-      </Suspense>
+      {isOpen && (
+        <LazyDialogBoundary onClose={closeDialog}>
+          <GroupMediaDialog groupId={groupId} onClose={closeDialog} />
+        </LazyDialogBoundary>
+      )}
     </>
   );
 }

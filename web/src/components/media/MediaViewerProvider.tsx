@@ -1,5 +1,7 @@
 import type { MediaViewerOptions } from '@engawa/core/media/useMediaViewer';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { lazy, useState, type ReactNode } from 'react';
+
+import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 
 import { MediaViewerContext } from './MediaViewerContext';
 
@@ -16,15 +18,16 @@ export function MediaViewerProvider({
   children: ReactNode;
 }) {
   const [selection, setSelection] = useState<Omit<MediaViewerOptions, 'groupId'> | null>(null);
+  const closeViewer = () => setSelection(null);
 
   return (
     <MediaViewerContext value={setSelection}>
       {children}
-      <Suspense>
-        {selection && (
-          <MediaViewer groupId={groupId} {...selection} onClose={() => setSelection(null)} />
-        )}
-      </Suspense>
+      {selection && (
+        <LazyDialogBoundary onClose={closeViewer}>
+          <MediaViewer groupId={groupId} {...selection} onClose={closeViewer} />
+        </LazyDialogBoundary>
+      )}
     </MediaViewerContext>
   );
 }

@@ -55,6 +55,7 @@ export function VideoControls({
         thumbTintColor={colors.textOnFill}
         style={{ flex: 1, height: 44 }}
         onSlidingStart={playback.startSeeking}
+        onValueChange={playback.seekTo}
         onSlidingComplete={playback.finishSeeking}
       />
       <TimeText seconds={Math.round(durationSec)} />

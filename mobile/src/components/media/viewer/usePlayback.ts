@@ -12,10 +12,9 @@ export function usePlayback(player: VideoPlayer) {
   const [seconds, setSeconds] = useState(0);
   const [isSeeking, setIsSeeking] = useState(false);
 
-  function finishSeeking(targetSeconds: number) {
+  function seekTo(targetSeconds: number) {
     setPlayerTime(player, targetSeconds);
     setSeconds(targetSeconds);
-    setIsSeeking(false);
   }
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
@@ -25,7 +24,7 @@ export function usePlayback(player: VideoPlayer) {
   });
   useEventListener(player, 'playToEnd', () => {
     player.pause();
-    finishSeeking(0);
+    seekTo(0);
   });
 
   return {
@@ -34,6 +33,7 @@ export function usePlayback(player: VideoPlayer) {
     seconds,
     togglePlayback: () => (isPlaying ? player.pause() : player.play()),
     startSeeking: () => setIsSeeking(true),
-    finishSeeking,
+    seekTo,
+    finishSeeking: () => setIsSeeking(false),
   };
 }

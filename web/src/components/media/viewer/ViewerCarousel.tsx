@@ -47,7 +47,7 @@ export function ViewerCarousel({ viewer }: { viewer: MediaViewerState }) {
         finite: true,
         padding: 0,
         preload: 1,
-        imageProps: ({ item }) => ({ onErrorCapture: () => viewer.recordFailure(item.id) }),
+        imageProps: ({ item }) => ({ onError: () => viewer.recordFailure(item.id) }),
       }}
       controller={{ closeOnEscape: false, touchAction: 'none' }}
       zoom={{ maxZoomPixelRatio: 4, scrollToZoom: true }}

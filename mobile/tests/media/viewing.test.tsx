@@ -1,0 +1,133 @@
+import { addGuest, createGroup, sendEvent } from '@engawa/test-support/clients';
+import { generatePhoto, generatePortraitVideo, sendFiles } from '@engawa/test-support/media';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { openChat } from '../support/navigation';
+import { renderApp } from '../support/renderApp';
+import { getServer } from '../support/server';
+import { pressButton } from '../support/userActions';
+
+let photoPath: string;
+let videoPath: string;
+
+beforeAll(async () => {
+  [photoPath, videoPath] = await Promise.all([
+    generatePhoto({ width: 40, height: 30 }),
+    generatePortraitVideo(),
+  ]);
+});
+
+async function renderChatWithFiles(filePaths: string[]) {
+  const ken = await createGroup(getServer());
+  const mia = await addGuest(ken);
+  const message = await sendFiles(mia, filePaths);
+  const { services } = await renderApp(ken);
+  await openChat();
+  const deleteMessage = () => sendEvent(mia, 'message:delete', { messageId: message.id });
+  return { ken, services, deleteMessage };
+}
+
+async function openMediaList() {
+  await pressButton(/2 members/);
+  await pressButton('Group details');
+  await pressButton('Photos and videos');
+}
+
+describe('the attachment grid', () => {
+  test('counts the attachments after the fourth', async () => {
+    await renderChatWithFiles(Array(6).fill(photoPath));
+
+    expect(await screen.findByText('+2')).toBeOnTheScreen();
+  });
+
+  test('shows that a video is being converted', async () => {
+    await renderChatWithFiles([await generatePortraitVideo({ format: 'webm' })]);
+
+    expect(await screen.findByText('Processing video…')).toBeOnTheScreen();
+  });
+});
+
+describe('the viewer', () => {
+  test('opens at the pressed photo and moves by thumbnail', async () => {
+    await renderChatWithFiles([photoPath, photoPath, photoPath]);
+    await pressButton('Photo 2 of 3');
+    await screen.findByText('2 of 3');
+
+    await pressButton('Photo 3 of 3');
+
+    expect(await screen.findByText('3 of 3')).toBeOnTheScreen();
+  });
+
+  test('plays a video with the session token until it is paused', async () => {
+    const { ken, services } = await renderChatWithFiles([videoPath]);
+    await pressButton('Video 1 of 1');
+
+    await pressButton('Pause');
+
+    const [player, source] = services.remoteMedia.loadVideo.mock.lastCall ?? [];
+    expect(source?.headers).toEqual({ Authorization: `Bearer ${ken.token}` });
+    expect(player?.playing).toBe(false);
+  });
+
+  test('seeks to the position of the slider', async () => {
+    const { services } = await renderChatWithFiles([videoPath]);
+    await pressButton('Video 1 of 1');
+
+    await fireEventAsync(await screen.findByLabelText('Playback position'), 'valueChange', 1);
+
+    expect(services.remoteMedia.loadVideo.mock.lastCall?.[0].currentTime).toBe(1);
+  });
+
+  test('plays a video that failed to load after Retry', async () => {
+    const { services } = await renderChatWithFiles([videoPath]);
+    services.remoteMedia.loadVideo.mockRejectedValueOnce(new Error('connection reset'));
+    await pressButton('Video 1 of 1');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('Pause')).toBeOnTheScreen();
+  });
+
+  test('shares a downloaded copy of the photo', async () => {
+    const { services } = await renderChatWithFiles([photoPath]);
+    await pressButton('Photo 1 of 1');
+
+    await pressButton('Save or share');
+
+    expect(services.sharing.shareFile).toHaveBeenCalledWith({
+      uri: expect.stringMatching(/^file:.*\.jpg$/),
+      mimeType: 'image/jpeg',
+    });
+  });
+
+  test('stops showing a photo whose message is deleted', async () => {
+    const { deleteMessage } = await renderChatWithFiles([photoPath]);
+    await pressButton('Photo 1 of 1');
+
+    await Promise.all([deleteMessage(), screen.findByText('No longer available')]);
+
+    expect(screen.queryByLabelText('Save or share')).toBeNull();
+  });
+});
+
+describe('Photos and videos', () => {
+  test('opens the viewer at the pressed item', async () => {
+    await renderChatWithFiles([photoPath, videoPath]);
+    await openMediaList();
+
+    await pressButton('Video 2 of 2');
+
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  });
+
+  test('becomes empty when the only message is deleted', async () => {
+    const { deleteMessage } = await renderChatWithFiles([photoPath]);
+    await openMediaList();
+    await screen.findByLabelText('Photo 1 of 1');
+
+    await Promise.all([
+      deleteMessage(),
+      waitFor(() => expect(screen.getByText('No photos or videos yet')).toBeOnTheScreen()),
+    ]);
+  });
+});
