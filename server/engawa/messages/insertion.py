@@ -33,6 +33,7 @@ from engawa.profiles.models import Profile
 # SQLAlchemy reserves the column names of an INSERT, so these parameters have a prefix.
 GROUP_ID = bindparam("new_group_id", type_=Uuid())
 CLIENT_ID = bindparam("new_client_id", type_=Uuid())
+REPLY_TO_ID = bindparam("new_reply_to_id", type_=Uuid())
 
 RECIPIENTS = MEMBER_SESSIONS.where(Profile.group_id == GROUP_ID)
 
@@ -55,11 +56,13 @@ def build_revision_update() -> CTE:
     is_repeat = exists().where(
         Message.sender_profile_id == Profile.id, Message.client_id == CLIENT_ID
     )
+    has_reply_target = exists().where(Message.id == REPLY_TO_ID, Message.group_id == GROUP_ID)
     sender = (
         RECIPIENTS.with_only_columns(Profile.id, Profile.group_id)
         .where(
             DeviceSession.id == bindparam("session_id"),
             ~is_repeat,
+            REPLY_TO_ID.is_(None) | has_reply_target,
             ~select_rate_limit_start(Profile.id).exists(),
         )
         .subquery("sender")
@@ -92,7 +95,7 @@ def build_message_insert() -> Executable:
         "revision": updated_group.c.revision,
         "body": bindparam("new_body", type_=Text()),
         "search_text": bindparam("new_search_text", type_=Text()),
-        "reply_to_id": bindparam("new_reply_to_id", type_=Uuid()),
+        "reply_to_id": REPLY_TO_ID,
         # Unlike now(), this is read after the lock, so times increase with the sequence.
         "created_at": func.clock_timestamp(),
     }

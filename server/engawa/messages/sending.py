@@ -143,12 +143,14 @@ async def send_message(
 ) -> MessageData:
     """Commit the message, or return the stored one for a repeated `client_id`.
 
-    Plain text needs one round trip. The transaction runs the same INSERT under the group's row
-    lock, where it can add a quote and attachments, and name the cause of a refusal.
+    Plain text needs one round trip, and a reply two. The transaction runs the same INSERT under
+    the group's row lock, where it can add attachments and name the cause of a refusal.
     """
     check_has_content(request.body, len(request.attachment_ids))
-    if not request.reply_to_id and not request.attachment_ids:
+    if not request.attachment_ids:
         if inserted := await insert_without_transaction(db, context.settings, session_id, request):
+            if request.reply_to_id:
+                inserted.message = await load_message(db, inserted.message.id)
             return await commit_message(context, db, inserted)
         await db.rollback()
     return await send_in_transaction(context, db, session_id, request)
