@@ -7,6 +7,7 @@ function getUsageDescriptions(language: Language): Record<string, string> {
   return {
     NSCameraUsageDescription: camera.systemPrompt,
     NSMicrophoneUsageDescription: microphone.systemPrompt,
+    NSPhotoLibraryAddUsageDescription: BUNDLED_TABLES[language].media.savePrompt,
     NSPhotoLibraryUsageDescription: photos.systemPrompt,
   };
 }

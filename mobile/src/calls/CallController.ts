@@ -103,6 +103,7 @@ export class CallController {
     } else {
       this.currentSession = this.createSession(call, { phase: 'incoming' });
       this.currentSession.applyUpdate(call);
+      await this.currentSession.media.prefetchIceServers();
     }
   }
 

@@ -18,6 +18,7 @@ export class CallMedia {
   private readonly dependencies: CallDependencies;
   private readonly listeners: MediaListeners;
   private microphone?: Microphone;
+  private iceServers?: RTCIceServer[];
   private stopService?: () => void;
   private isMuted = false;
   private isOpen = false;
@@ -27,6 +28,11 @@ export class CallMedia {
     this.listeners = listeners;
   }
 
+  /** Shortens a later `openMedia`, which repeats the request if this one has not succeeded. */
+  async prefetchIceServers(): Promise<void> {
+    this.iceServers = await this.fetchIceServers().catch(() => undefined);
+  }
+
   /** Resolves to false after a failure, or if `closeMedia` was called in the meantime. */
   async openMedia(): Promise<boolean> {
     this.isOpen = true;
@@ -34,7 +40,10 @@ export class CallMedia {
     // Android refuses to start the service once the app is in the background, so it starts first.
     this.startForegroundService();
     try {
-      const [iceServers] = await Promise.all([this.fetchIceServers(), this.openMicrophone()]);
+      const [iceServers] = await Promise.all([
+        this.iceServers ?? this.fetchIceServers(),
+        this.openMicrophone(),
+      ]);
       if (this.isOpen && this.microphone) {
         this.negotiation = this.createNegotiation(this.microphone, iceServers);
       }

@@ -34,6 +34,7 @@ test('iOS declares a usage description only for the camera, microphone and photo
   expect(Object.fromEntries(descriptions)).toEqual({
     NSCameraUsageDescription: camera.systemPrompt,
     NSMicrophoneUsageDescription: microphone.systemPrompt,
+    NSPhotoLibraryAddUsageDescription: BUNDLED_TABLES.en.media.savePrompt,
     NSPhotoLibraryUsageDescription: photos.systemPrompt,
     // expo-dev-client adds this key and removes it from release builds.
     NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
@@ -46,6 +47,7 @@ test.each(LANGUAGES)('iOS has the permission prompts in %s', (language) => {
   expect(config.locales[language].ios).toEqual({
     NSCameraUsageDescription: camera.systemPrompt,
     NSMicrophoneUsageDescription: microphone.systemPrompt,
+    NSPhotoLibraryAddUsageDescription: BUNDLED_TABLES[language].media.savePrompt,
     NSPhotoLibraryUsageDescription: photos.systemPrompt,
   });
 });
