@@ -1,4 +1,4 @@
-import type { AttachmentData } from '@engawa/core/api/generated';
+import type { MediaItemData } from '@engawa/core/api/generated';
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -41,10 +41,7 @@ export type StackParamList = {
   Meeting: GroupParams;
   EditMeeting: GroupParams;
   GroupMedia: GroupParams;
-  MediaViewer: GroupParams & {
-    items: { attachment: AttachmentData; senderProfileId: string; createdAt: string }[];
-    initialIndex: number;
-  };
+  MediaViewer: GroupParams & { items: MediaItemData[]; initialIndex: number };
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -11,6 +11,7 @@ import { Card } from '@/components/lists/Card';
 import { ConsequenceRow } from '@/components/lists/ConsequenceRow';
 import { TopAppBar } from '@/components/navigation/TopAppBar';
 import { AppButton } from '@/components/ui/AppButton';
+import { AppText } from '@/components/ui/AppText';
 import { useTransferAcceptance } from '@/links/useTransferAcceptance';
 import type { StackScreenProps } from '@/navigation/types';
 
@@ -50,6 +51,9 @@ function AcceptTransferContent({ token }: { token: string }) {
           {acceptError && (
             <InlineAlert title={t('join.transfer.failed')} message={getErrorText(acceptError)} />
           )}
+          <AppText variant="bodyMedium" color="textMuted" className="pb-1 text-center">
+            {t('join.transfer.browsers')}
+          </AppText>
           <AppButton
             label={t('join.transfer.submit')}
             isPending={transfer.isAccepting}
@@ -66,7 +70,6 @@ function AcceptTransferContent({ token }: { token: string }) {
       <Card className="gap-4 p-4">
         <ConsequenceRow icon="forum" text={t('join.transfer.history')} />
         <ConsequenceRow icon="call" text={t('join.transfer.features')} />
-        <ConsequenceRow icon="web-asset-off" text={t('join.transfer.browsers')} />
       </Card>
     </FormScreen>
   );

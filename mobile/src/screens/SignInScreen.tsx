@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '@/account/AccountContext';
@@ -15,9 +15,12 @@ import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { usePendingLink } from '@/links/PendingLinkContext';
 
+const SHORT_SCREEN_HEIGHT = 700;
+
 export function SignInScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const isFocused = useIsFocused();
   const { state } = useAccount();
   const { pendingLink } = usePendingLink();
@@ -32,7 +35,11 @@ export function SignInScreen() {
         <View className="grow justify-between gap-4 px-6 py-4">
           <View className="gap-2.5">
             <SignInBrandRow />
-            <AppText role="heading" variant="headlineLarge" maxFontSizeMultiplier={1.5}>
+            <AppText
+              role="heading"
+              variant={isShortScreen ? 'headlineSmall' : 'headlineLarge'}
+              maxFontSizeMultiplier={1.5}
+            >
               {t('signIn.welcome.title')}
             </AppText>
             {!errorText && !noticeKind && (

@@ -1,9 +1,10 @@
 import { Image, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import illustrationImage from '../../../assets/sign-in-illustration.png';
 
 const ASPECT_RATIO = 390 / 460;
-const MIN_VISIBLE_FRACTION = 0.38;
+const MIN_VISIBLE_FRACTION = 0.365;
 /** Large enough that the illustration takes free height before its sibling does. */
 const FLEX_GROW = 1000;
 
@@ -11,12 +12,13 @@ const FLEX_GROW = 1000;
 export function SignInIllustration() {
   const { width } = useWindowDimensions();
   const height = width / ASPECT_RATIO;
+  const minHeight = useSafeAreaInsets().top + height * MIN_VISIBLE_FRACTION;
 
   return (
     <View
       aria-hidden
       className="overflow-hidden"
-      style={{ flexBasis: height * MIN_VISIBLE_FRACTION, flexGrow: FLEX_GROW, maxHeight: height }}
+      style={{ flexBasis: minHeight, flexGrow: FLEX_GROW, maxHeight: height }}
     >
       <Image
         source={illustrationImage}
