@@ -1,45 +1,12 @@
-import type { MeetingUpdate, RsvpAnswer } from '@engawa/core/api/generated';
-import { addGuest, addMember, createGroup } from '@engawa/test-support/clients';
+import { addMember, createGroup } from '@engawa/test-support/clients';
 import { answerMeeting, getTokyoTime, planMeeting } from '@engawa/test-support/meetings';
-import type { ServerInfo } from '@engawa/test-support/server';
 import type { Page } from '@playwright/test';
 
 import { openChat } from '../support/appNavigation';
-import { joinAsGuest } from '../support/guests';
+import { openAppThroughProxy } from '../support/appNetwork';
 import { pickScheduleValue } from '../support/meetings';
-import { DESKTOP_VIEWPORT } from '../support/viewports';
+import { buildLadderMeeting, createClubWithAnswers, insertGuests } from './meetingData';
 import { scene } from './scene';
-
-const GUEST_ANSWERS: Record<string, RsvpAnswer | null> = {
-  Haruka: 'going',
-  'Ji-woo': 'going',
-  Daniel: 'going',
-  'Mr. Ota': 'going',
-  Wei: 'going',
-  Lucía: 'maybe',
-  Priya: 'maybe',
-  Tom: 'no',
-  Noor: null,
-};
-
-function buildLadderMeeting(dayOffset: number): Partial<MeetingUpdate> {
-  return {
-    startsAt: getTokyoTime(dayOffset, '14:00'),
-    endsAt: getTokyoTime(dayOffset, '17:00'),
-    place: 'Practice room B, Midori Center',
-    note: 'Bring ¥200 for the room. Teaching games for beginners start at 2:30.',
-  };
-}
-
-async function createClubWithAnswers(server: ServerInfo) {
-  const creator = await createGroup(server);
-  await planMeeting(creator, buildLadderMeeting(2));
-  for (const [name, answer] of Object.entries(GUEST_ANSWERS)) {
-    const guest = await addGuest(creator, name);
-    if (answer) await answerMeeting(guest, answer);
-  }
-  return creator;
-}
 
 function clickButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
@@ -84,9 +51,10 @@ scene('meeting', async ({ openApp, server, t, capture }) => {
   await capture(app, 'meeting-past');
 });
 
-scene('meeting of a member abroad', async ({ openApp, server, t, capture }) => {
+scene('meeting of a member abroad', async ({ openBrowser, previewUrl, server, t, capture }) => {
   const creator = await createGroup(server);
-  const app = await openApp((await addMember(creator)).email, { timezoneId: 'Europe/Madrid' });
+  const app = await openBrowser({ timezoneId: 'Europe/Madrid' });
+  const proxy = await openAppThroughProxy(app, previewUrl, await addMember(creator));
   await openChat(app);
   await clickButton(app, t('chat.topBar.meeting'));
   await app.getByText(t('meetings.empty.member')).waitFor();
@@ -100,13 +68,24 @@ scene('meeting of a member abroad', async ({ openApp, server, t, capture }) => {
   await app.getByRole('radio').last().click();
   await capture(app, 'meeting-other-time-zone');
 
-  await app.context().setOffline(true);
+  proxy.setMode('offline');
   await app.getByRole('radio').first().click();
   await app.getByText(t('meetings.answerFailed')).waitFor();
   await capture(app, 'meeting-answer-failed');
 });
 
-scene('meetings tab', async ({ openApp, server, t, capture }) => {
+scene('meeting of 2,000 members', async ({ openApp, server, t, capture }) => {
+  const creator = await createClubWithAnswers(server);
+  await insertGuests(server, creator.groupId, 1990);
+  const app = await openApp(creator.email);
+  await openChat(app);
+  await clickButton(app, t('chat.topBar.meeting'));
+  await app.getByRole('radio').first().click();
+  await app.getByText(t('meetings.showMore', { count: 100 })).scrollIntoViewIfNeeded();
+  await capture(app, 'meeting-large-group');
+});
+
+scene('meetings tab', async ({ page: app, previewUrl, server, t, capture }) => {
   const creator = await createClubWithAnswers(server);
   const { email } = creator;
   await answerMeeting(creator, 'going');
@@ -129,12 +108,12 @@ scene('meetings tab', async ({ openApp, server, t, capture }) => {
   await answerMeeting(choirCreator, 'maybe');
   await createGroup(server, { email, name: 'Book Circle' });
 
-  const app = await openApp(email);
+  const proxy = await openAppThroughProxy(app, previewUrl, creator);
   await app.getByRole('tab', { name: t('common.tabs.meetings') }).click();
   await app.getByText(t('meetings.counts.going', { count: 6 })).waitFor();
   await capture(app, 'meetings-tab');
 
-  await app.context().setOffline(true);
+  proxy.setMode('offline');
   await app.getByText(t('meetings.agenda.offline')).waitFor();
   await capture(app, 'meetings-tab-offline');
 });
@@ -150,39 +129,4 @@ scene('empty meetings tab', async ({ openApp, server, t, capture }) => {
   await clickButton(app, t('meetings.plan'));
   await app.getByRole('button', { name: 'Go Club' }).hover();
   await capture(app, 'meetings-tab-choose-group');
-});
-
-scene('guest meeting on a phone', async ({ page, server, t, capture }) => {
-  const creator = await createClubWithAnswers(server);
-  await joinAsGuest(page, creator);
-  const banner = page.getByRole('button', { name: t('meetings.answer') });
-  await banner.waitFor();
-  await capture(page, 'web-meeting-banner');
-
-  await banner.click();
-  await clickButton(page, t('meetings.answers.going'));
-  await page.getByRole('heading', { level: 3 }).scrollIntoViewIfNeeded();
-  await capture(page, 'web-meeting-dialog');
-
-  await planMeeting(creator, buildLadderMeeting(-2));
-  await page.getByText(t('meetings.closed')).waitFor();
-  await capture(page, 'web-meeting-past');
-});
-
-scene('guest without a meeting', async ({ page, server, t, capture }) => {
-  await joinAsGuest(page, await createGroup(server));
-  await clickButton(page, t('meetings.next'));
-  await page.getByText(t('meetings.empty.member')).waitFor();
-  await capture(page, 'web-meeting-empty');
-});
-
-scene('guest meeting on a desktop', async ({ openBrowser, server, t, capture }) => {
-  const page = await openBrowser({ viewport: DESKTOP_VIEWPORT });
-  await joinAsGuest(page, await createClubWithAnswers(server));
-  await clickButton(page, t('meetings.answers.going'));
-  await capture(page, 'web-meeting-card');
-
-  await page.getByText(t('meetings.counts.going', { count: 6 })).click();
-  await page.getByRole('dialog').waitFor();
-  await capture(page, 'web-meeting-dialog');
 });

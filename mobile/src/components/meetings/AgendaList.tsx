@@ -1,10 +1,12 @@
 import type { AgendaEntry } from '@engawa/core/meetings/agenda';
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, View } from 'react-native';
 
 import { SectionHeader } from '@/components/lists/SectionHeader';
 import { AppText } from '@/components/ui/AppText';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 
 import { AgendaCard } from './AgendaCard';
 
@@ -16,12 +18,9 @@ interface AgendaListProps {
 
 export function AgendaList({ entries, unplannedGroupCount, onRefresh }: AgendaListProps) {
   const { t } = useTranslation();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshEntries() {
-    setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
-  }
+  const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlatList<AgendaEntry>>(null);
+  useScrollToTop(listRef);
 
   function renderEntry({ item: entry, index }: ListRenderItemInfo<AgendaEntry>) {
     return (
@@ -37,11 +36,11 @@ export function AgendaList({ entries, unplannedGroupCount, onRefresh }: AgendaLi
   // A recycling list would move a card's pending answer to another meeting.
   return (
     <FlatList
+      ref={listRef}
       data={entries}
       keyExtractor={({ meeting }) => meeting.id}
       renderItem={renderEntry}
-      refreshing={isRefreshing}
-      onRefresh={refreshEntries}
+      refreshControl={refreshControl}
       ListFooterComponent={
         unplannedGroupCount > 0 ? (
           <AppText variant="bodyMedium" color="textMuted" className="px-4 pb-6 pt-2 text-center">

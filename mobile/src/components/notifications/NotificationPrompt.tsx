@@ -13,20 +13,13 @@ import { useServices } from '@/services/ServicesContext';
 // Android reports `denied` before the first request too, so the status cannot replace this flag.
 const PROMPTED_KEY = 'engawa:hasPromptedForNotifications';
 
-/** Resolves to true once per installation. */
-async function claimFirstPrompt(): Promise<boolean> {
-  const hasPrompted = (await AsyncStorage.getItem(PROMPTED_KEY)) !== null;
-  await AsyncStorage.setItem(PROMPTED_KEY, 'true');
-  return !hasPrompted;
-}
-
 interface NotificationPromptProps {
   /** The group whose chat is on screen. */
   groupId: string;
   onAccept: () => unknown;
 }
 
-/** Explains notifications in the first chat that has someone else to hear from. */
+/** Explains notifications once per installation, in the first chat that has another member. */
 export function NotificationPrompt({ groupId, onAccept }: NotificationPromptProps) {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
@@ -34,13 +27,19 @@ export function NotificationPrompt({ groupId, onAccept }: NotificationPromptProp
     (state) => (selectGroup(state, groupId)?.memberCount ?? 0) > 1,
   );
   const [isOpen, setIsOpen] = useState(false);
-  const closePrompt = () => setIsOpen(false);
 
   useEffect(() => {
     if (hasOtherMembers) {
-      claimFirstPrompt().then(setIsOpen, crashReporter.reportError);
+      AsyncStorage.getItem(PROMPTED_KEY)
+        .then((flag) => setIsOpen(flag === null))
+        .catch(crashReporter.reportError);
     }
   }, [crashReporter, hasOtherMembers]);
+
+  function closePrompt() {
+    setIsOpen(false);
+    AsyncStorage.setItem(PROMPTED_KEY, 'true').catch(crashReporter.reportError);
+  }
 
   function acceptPrompt() {
     closePrompt();
