@@ -15,7 +15,8 @@ import { AlertDialog } from '@/components/modals/AlertDialog';
 import { TopAppBar } from '@/components/navigation/TopAppBar';
 import { NameSuggestions } from '@/components/profiles/NameSuggestions';
 import { ProfileFields } from '@/components/profiles/ProfileFields';
-import { AppButton } from '@/components/ui/AppButton';
+import { AppPressable } from '@/components/ui/AppPressable';
+import { AppText } from '@/components/ui/AppText';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { type StackScreenProps, useAppNavigation } from '@/navigation/types';
 import { playHaptic } from '@/utils/haptics';
@@ -65,13 +66,14 @@ function ProfileSetupForm({ group }: { group: GroupData }) {
     >
       <ProfileFields autoFocus group={group} profileForm={profileForm} />
       <NameSuggestions onSelect={fillName} />
-      <AppButton
-        isCompact
-        variant="destructiveText"
-        label={isCreator ? t('groups.delete.action') : t('groups.leave.action')}
-        className="mt-2 self-center"
+      <AppPressable
+        className="min-h-11 justify-center self-center px-4"
         onPress={() => setIsExitOpen(true)}
-      />
+      >
+        <AppText variant="bodyMedium" color="textMuted" className="text-center underline">
+          {isCreator ? t('groups.delete.action') : t('groups.leave.action')}
+        </AppText>
+      </AppPressable>
       <ExitGroupDialog
         group={group}
         action={isCreator ? 'delete' : 'leave'}

@@ -21,15 +21,15 @@ export function TransferCreatorDialog({ successor, onClose }: TransferCreatorDia
   const navigation = useAppNavigation();
   const { showSnackbar } = useSnackbar();
   const { synchronizer } = useClientContext();
-  const [transferRole, { isLoading, error, reset }] = useTransferCreatorRoleMutation();
+  const [transferRole, { isLoading, isSuccess, error, reset }] = useTransferCreatorRoleMutation();
   const name = getProfileName(t, successor);
 
   async function confirmTransfer({ groupId, id: profileId }: ProfileData) {
     const result = await transferRole({ groupId, creatorUpdate: { profileId } });
     playHaptic(result.error ? 'error' : 'success');
     if (!result.error) {
-      // The response has no body, and the two `profile:update` events can be lost.
-      void synchronizer.getGroup(groupId).synchronizeGroup();
+      // The response has no body, and the previous screen must show the new roles.
+      await synchronizer.getGroup(groupId).synchronizeGroup();
       navigation.goBack();
       showSnackbar({ message: t('groups.transfer.done', { name }) });
     }
@@ -46,7 +46,7 @@ export function TransferCreatorDialog({ successor, onClose }: TransferCreatorDia
       title={t('groups.transfer.confirmTitle', { name })}
       message={t('groups.transfer.confirmMessage')}
       confirmLabel={t('groups.transfer.confirm')}
-      isPending={isLoading}
+      isPending={isLoading || isSuccess}
       error={error && getErrorText(error)}
       onConfirm={() => successor && confirmTransfer(successor)}
       onClose={closeDialog}

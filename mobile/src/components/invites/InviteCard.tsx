@@ -16,6 +16,7 @@ import { useThemeColors } from '@/theme/useThemeColors';
 const QR_CODE_SIZE = 231;
 const LOGO_SIZE = 44;
 
+/** Dark on white in both themes, because some scanners cannot read an inverted code. */
 function InviteCode({ invite }: { invite: InviteData }) {
   const { t } = useTranslation();
   const { qrForeground } = useThemeColors();
@@ -23,21 +24,21 @@ function InviteCode({ invite }: { invite: InviteData }) {
 
   return (
     <FadeInView>
-      <View className="items-center pb-5 dark:gap-3 dark:px-2 dark:pt-5">
+      <View className="items-center bg-qrBackground pb-5">
         <View
           accessible
           role="img"
           aria-label={t('invites.qrCodeLabel')}
-          className="max-w-full items-center justify-center rounded-card bg-qrBackground p-7"
+          className="max-w-full items-center justify-center p-7"
         >
           <QRCode value={invite.url} size={QR_CODE_SIZE} ecl="Q" color={qrForeground} />
           <View className="absolute rounded-field bg-qrBackground p-1.5">
             <Logo size={LOGO_SIZE} />
           </View>
         </View>
-        <View className="flex-row items-center gap-1.5 px-4">
-          <Icon name="schedule" size={16} />
-          <AppText variant="bodyMedium" color="textMuted" className="shrink">
+        <View className="flex-row items-center gap-1.5 px-4 opacity-70">
+          <Icon name="schedule" size={16} color="qrForeground" />
+          <AppText variant="bodyMedium" color="qrForeground" className="shrink">
             {formatInviteExpiry(invite.expiresAt)}
           </AppText>
         </View>
