@@ -1,3 +1,4 @@
+import type { GuestSession } from '@engawa/core/api/generated';
 import { getInvite, type Member } from '@engawa/test-support/clients';
 import type { Page } from '@playwright/test';
 
@@ -12,4 +13,11 @@ export async function joinAsGuest(page: Page, inviter: Member, displayName = 'Mi
   await openInvite(page, inviter);
   await submitField(page, displayName);
   await page.waitForURL(`/g/${inviter.groupId}`);
+}
+
+/** Returns an API client for the guest as whom `page` joined the group of `inviter`. */
+export async function getBrowserGuest(page: Page, { server, groupId }: Member): Promise<Member> {
+  const response = await page.request.post('/guests/session', { data: { groupId } });
+  const { token, profile } = (await response.json()) as GuestSession;
+  return { server, groupId, token, profileId: profile.id };
 }

@@ -1,5 +1,6 @@
 // Steps in the web client's chat. They work in every language.
-import type { Member } from '@engawa/test-support/clients';
+import type { Member, User } from '@engawa/test-support/clients';
+import { executeSql, type ServerInfo } from '@engawa/test-support/server';
 import type { Locator, Page } from '@playwright/test';
 
 import { joinAsGuest } from './guests';
@@ -37,4 +38,56 @@ export async function openMessageMenu(page: Page, text: string): Promise<void> {
 export async function chooseMessageAction(page: Page, text: string, label: string): Promise<void> {
   await openMessageMenu(page, text);
   await page.getByRole('menuitem', { name: label }).click();
+}
+
+export function getMessageList(page: Page): Locator {
+  return page.getByRole('region').filter({ has: page.getByRole('article') });
+}
+
+/** Playwright keeps every page visible, so the state is overridden. */
+export async function setTabVisibility(page: Page, state: DocumentVisibilityState): Promise<void> {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+}
+
+/** Puts a finger on the message that contains `text`. The page needs `hasTouch`. */
+export async function touchMessage(page: Page, text: string) {
+  const content = getMessage(page, text).first().locator('[data-message-content]');
+  await content.tap({ trial: true });
+  const bounds = await content.boundingBox();
+  if (!bounds) throw new Error(`the message with text "${text}" is not visible`);
+  const point = { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height - 12 };
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] });
+  return {
+    moveFinger: (deltaX: number) =>
+      session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: [{ ...point, x: point.x + deltaX }],
+      }),
+    liftFinger: () =>
+      session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+  };
+}
+
+/** Makes every write to `localStorage` fail, from the next page load. */
+export async function exhaustStorage(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('the storage quota is exceeded', 'QuotaExceededError');
+    };
+  });
+}
+
+/** Makes the server refuse writes without telling its clients. Returns the function that undoes it. */
+export async function makeGroupReadOnly(server: ServerInfo, creator: User & Member) {
+  const setCreator = (value: string) =>
+    executeSql(
+      server,
+      `UPDATE groups SET creator_user_id = ${value} WHERE id = '${creator.groupId}'`,
+    );
+  await setCreator('NULL');
+  return () => setCreator(`'${creator.userId}'`);
 }

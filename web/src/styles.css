@@ -92,8 +92,17 @@
     @apply bg-primaryContainer transition-none;
   }
 
+  /* Fills the space beside a message. Where that is narrow, only the menu button remains. */
   .message-toolbar {
-    @apply pointer-events-none opacity-0;
+    @apply pointer-events-none flex min-w-[34px] flex-1 self-center opacity-0;
+    container: message-toolbar / inline-size;
+    flex-direction: inherit;
+  }
+
+  @container message-toolbar (width < 100px) {
+    .message-toolbar button:not(:last-child) {
+      @apply hidden;
+    }
   }
 
   .message-row:focus-visible .message-toolbar,

@@ -85,8 +85,12 @@ export class GuestSessionController {
   }
 
   private async handleRenewalFailure(error: AppError): Promise<void> {
-    // `validation_failed` means that the address has a malformed group ID.
-    if (error.code === 'membership_required' || error.code === 'validation_failed') {
+    const state = this.running?.client.store.getState();
+    const reportedReason = state && selectMembershipEndReason(state, this.groupId);
+    if (reportedReason && reportedReason !== 'unknown') {
+      await this.eraseLocalData(reportedReason);
+    } else if (error.code === 'membership_required' || error.code === 'validation_failed') {
+      // `validation_failed` means that the address has a malformed group ID.
       const reason = error.params.reason as MembershipEndReason | undefined;
       await this.eraseLocalData(reason ?? (this.running ? 'revoked' : 'unknown'));
     } else if (error.code === 'account_suspended') {
@@ -125,10 +129,9 @@ export class GuestSessionController {
     client.store.subscribe(() => {
       if (this.running !== running || this.state.status === 'ended') return;
       const state = client.store.getState();
-      const reason = selectMembershipEndReason(state, this.groupId);
-      if (reason && reason !== 'unknown') {
-        void this.eraseLocalData(reason);
-      } else if ((reason || selectIsSessionEnded(state)) && !running.isRefused) {
+      const isRefused =
+        selectMembershipEndReason(state, this.groupId) || selectIsSessionEnded(state);
+      if (isRefused && !running.isRefused) {
         running.isRefused = true;
         void this.renewSession();
       }

@@ -25,7 +25,7 @@ const DATA_URLS: Record<Language, string> = {
 const MAX_EMOJI_VERSION = 14;
 
 /** Emojibase's group numbers. Group 2 holds modifiers, which are not offered on their own. */
-const CATEGORIES = [
+export const EMOJI_CATEGORIES = [
   [0, 'smileys_emotion'],
   [1, 'people_body'],
   [3, 'animals_nature'],
@@ -69,7 +69,10 @@ export async function fetchEmojiData(language: Language, t: TFunction): Promise<
   return {
     locale: language,
     emojis: emojis.flatMap(convertEmoji),
-    categories: CATEGORIES.map(([index, name]) => ({ index, label: t(`chat.emoji.${name}`) })),
+    categories: EMOJI_CATEGORIES.map(([index, name]) => ({
+      index,
+      label: t(`chat.emoji.${name}`),
+    })),
     skinTones: mapSkinTones(String),
   };
 }

@@ -1,7 +1,9 @@
 import type { GroupData } from '@engawa/core/api/generated';
 import type { PageRequest } from '@engawa/core/chat/messageWindow';
-import { useChat } from '@engawa/core/chat/useChat';
+import { buildUnreadMarker, useChat } from '@engawa/core/chat/useChat';
 import { useCallback, useEffect, useState } from 'react';
+
+import { useCatchUp } from './useCatchUp';
 
 const HIGHLIGHT_DURATION_MS = 1600;
 
@@ -10,9 +12,16 @@ export type ScrollTarget = 'unread' | 'end' | number;
 
 /** Adds the position to which the list has to scroll to `useChat`. */
 export function useChatNavigation(group: GroupData) {
-  const { loadPage, ...chat } = useChat(group);
+  const { loadPage, setUnreadMarker, ...chat } = useChat(group);
   const [scrollTarget, setScrollTarget] = useState<ScrollTarget | null>('unread');
   const [highlightedSequence, setHighlightedSequence] = useState<number | null>(null);
+
+  const isCaughtUp = useCatchUp(group.id, (currentGroup) => {
+    const unreadMarker = buildUnreadMarker(currentGroup);
+    if (!unreadMarker) return;
+    setUnreadMarker(unreadMarker);
+    setScrollTarget('unread');
+  });
 
   const showPage = useCallback(
     (request: PageRequest) =>
@@ -34,6 +43,7 @@ export function useChatNavigation(group: GroupData) {
 
   return {
     ...chat,
+    isCaughtUp,
     scrollTarget,
     highlightedSequence,
     showPage,

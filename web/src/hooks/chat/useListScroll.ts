@@ -41,6 +41,8 @@ export function useListScroll(chat: ChatNavigation, onVisibleRows: (rows: ChatRo
   const isFollowingRef = useRef(false);
   const previousOffsetRef = useRef(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
+  // The unread divider does not take the reader away from a position in the history.
+  const isTargetIgnored = scrollTarget === 'unread' && !isAtEnd;
   const targetIndex = findTargetIndex(rows, scrollTarget);
 
   function loadAdjacentPage(startDistance: number, endDistance: number) {
@@ -76,10 +78,12 @@ export function useListScroll(chat: ChatNavigation, onVisibleRows: (rows: ChatRo
     handleScroll();
   }
 
+  const clearVisibleRows = useEffectEvent(() => onVisibleRows([]));
   useLayoutEffect(() => {
     if (scrollTarget === null) return;
-    isFollowingRef.current = targetIndex < 0;
-    if (targetIndex >= 0) {
+    isFollowingRef.current = !isTargetIgnored && targetIndex < 0;
+    if (!isTargetIgnored && targetIndex >= 0) {
+      clearVisibleRows();
       listRef.current?.scrollToIndex(
         targetIndex,
         scrollTarget === 'unread' ? { offset: -UNREAD_MARGIN_PX } : { align: 'center' },
@@ -87,7 +91,7 @@ export function useListScroll(chat: ChatNavigation, onVisibleRows: (rows: ChatRo
     }
     const timer = setTimeout(clearScrollTarget, targetIndex < 0 ? 0 : SCROLL_SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [clearScrollTarget, scrollTarget, targetIndex]);
+  }, [clearScrollTarget, isTargetIgnored, scrollTarget, targetIndex]);
 
   // Deferred by a frame, because a page that replaces the rows renders before its scroll target.
   const onRowsChange = useEffectEvent(handleResize);

@@ -1,9 +1,11 @@
 import { EmojiPicker, type EmojiData, type EmojiPickerListProps } from 'frimousse';
-import { useCallback, type KeyboardEvent } from 'react';
+import { useCallback, useRef, useState, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMediaQuery } from '@/hooks/useMediaQuery';
 import { isImeKeyEvent } from '@/utils/keyboard';
+
+import { EmojiCategoryBar } from './EmojiCategoryBar';
 
 const COLUMN_COUNT = 7;
 
@@ -13,9 +15,12 @@ const LIST_COMPONENTS: EmojiPickerListProps['components'] = {
       {category.label}
     </div>
   ),
+  // The picker counts rows and columns from 0, which ARIA forbids. It finds later rows by index.
+  Row: (props) => <div {...props} aria-rowindex={props['aria-rowindex'] || undefined} />,
   Emoji: ({ emoji, style, ...props }) => (
     <button
       {...props}
+      aria-colindex={undefined}
       style={{ ...style, width: `${100 / COLUMN_COUNT}%` }}
       className="pressable h-11 rounded-field text-[26px] data-[active]:bg-primaryContainer"
     >
@@ -37,6 +42,12 @@ interface EmojiGridProps {
 export function EmojiGrid({ data, onSelect }: EmojiGridProps) {
   const { t } = useTranslation();
   const isTouchScreen = useMediaQuery('touch');
+  const listRef = useRef<HTMLDivElement>(null);
+  const [query, setQuery] = useState('');
+  const scrollToCategory = (offset: number) =>
+    listRef.current
+      ?.querySelectorAll('[frimousse-list-sizer] > [frimousse-category]')
+      [offset]?.scrollIntoView();
   return (
     <EmojiPicker.Root
       locale={data.locale}
@@ -51,6 +62,8 @@ export function EmojiGrid({ data, onSelect }: EmojiGridProps) {
           aria-label={t('chat.emoji.search')}
           placeholder={t('chat.emoji.search')}
           className="min-h-11 min-w-0 grow appearance-none rounded-full bg-neutralContainer px-4 placeholder:text-textMuted focus-visible:-outline-offset-2"
+          value={query}
+          onChange={(event) => setQuery(event.target.value)}
           onKeyDown={stopImeKeyEvent}
         />
         <EmojiPicker.SkinToneSelector
@@ -62,8 +75,9 @@ export function EmojiGrid({ data, onSelect }: EmojiGridProps) {
         <EmojiPicker.Empty className="block py-10 text-center text-bodyMedium text-textMuted">
           {t('webChat.emoji.noMatches')}
         </EmojiPicker.Empty>
-        <EmojiPicker.List components={LIST_COMPONENTS} className="select-none" />
+        <EmojiPicker.List ref={listRef} components={LIST_COMPONENTS} className="select-none" />
       </EmojiPicker.Viewport>
+      {!query && <EmojiCategoryBar onSelect={scrollToCategory} />}
     </EmojiPicker.Root>
   );
 }

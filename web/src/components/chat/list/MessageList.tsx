@@ -23,7 +23,7 @@ interface MessageListProps {
 
 export function MessageList({ group, chat, editedMessageId }: MessageListProps) {
   const { t } = useTranslation();
-  const setVisibleRows = useReadTracking(group.id, !useIsDialogOpen());
+  const setVisibleRows = useReadTracking(group.id, !useIsDialogOpen() && chat.isCaughtUp);
   const { scrollerRef, listRef, isPrepended, isAtEnd, handleScroll, handleResize } = useListScroll(
     chat,
     setVisibleRows,

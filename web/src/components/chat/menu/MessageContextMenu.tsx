@@ -63,10 +63,12 @@ export default function MessageContextMenu({
     >
       <div
         ref={setFloating}
+        tabIndex={-1}
+        data-autofocus={variant === 'longPress' || undefined}
         style={floatingStyles}
         className={clsx(
           'flex max-h-[calc(100%-16px)] animate-pop flex-col gap-2',
-          'pointer-events-none [&>*]:pointer-events-auto',
+          'pointer-events-none focus-visible:outline-none [&>*]:pointer-events-auto',
           alignmentClass,
         )}
       >

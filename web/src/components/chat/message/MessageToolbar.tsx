@@ -5,7 +5,6 @@ import { MdAddReaction, MdMoreHoriz, MdReply } from 'react-icons/md';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useMessageActions, type MenuRequest } from '@/hooks/chat/useMessageActions';
-import { useMediaQuery } from '@/hooks/useMediaQuery';
 
 /**
  * Appears on hover and keyboard focus. It is transparent otherwise, so screen readers always reach
@@ -14,7 +13,6 @@ import { useMediaQuery } from '@/hooks/useMediaQuery';
 export function MessageToolbar({ row }: { row: MessageRow }) {
   const { t } = useTranslation();
   const { openMenu, startReply, isReadOnly } = useMessageActions();
-  const isDesktop = useMediaQuery('desktop');
   const createMenuHandler = (variant: MenuRequest['variant']) => (event: MouseEvent) =>
     openMenu({ row, anchor: event.currentTarget.getBoundingClientRect(), variant });
   const writingButtons = [
@@ -32,16 +30,18 @@ export function MessageToolbar({ row }: { row: MessageRow }) {
   };
 
   return (
-    <div className="message-toolbar flex shrink-0 gap-0.5 self-center rounded-full border bg-backgroundElevated shadow-sm desktop:mx-1 desktop:px-1.5 desktop:py-px">
-      {(isReadOnly || !isDesktop ? [menuButton] : [...writingButtons, menuButton]).map((button) => (
-        <IconButton
-          key={button.label}
-          isCompact
-          tabIndex={-1}
-          className="after:hidden"
-          {...button}
-        />
-      ))}
+    <div className="message-toolbar">
+      <div className="flex rounded-full border bg-backgroundElevated shadow-sm">
+        {(isReadOnly ? [menuButton] : [...writingButtons, menuButton]).map((button) => (
+          <IconButton
+            key={button.label}
+            isCompact
+            tabIndex={-1}
+            className="after:hidden"
+            {...button}
+          />
+        ))}
+      </div>
     </div>
   );
 }
