@@ -33,6 +33,11 @@ test('acceptance check 7: an old search result scrolls into view in the app', as
     .poll(async () => Math.abs((await getTop(list.getByText('practice room B'))) - listCentre))
     .toBeLessThan(40);
 
+  const newerPage = app.waitForResponse(/afterSequence/);
+  await list.hover();
+  await app.mouse.wheel(0, 700);
+  await newerPage;
+
   await app.getByRole('button', { name: 'Go to the latest message' }).click();
   await expect(list.getByText('Game record 300')).toBeInViewport();
 });
@@ -58,7 +63,8 @@ test('the app opens at the first unread message, and moves only when it is at th
 
   await test.step('a new message does not move the list', async () => {
     await sendMessage(tom, 'Latest news');
-    await app.waitForResponse(/read-cursor/);
+    // The preview in the hidden group list shows that the message has arrived.
+    await expect(app.getByText('Latest news').first()).toBeAttached();
     await expect(list.getByText('First unread')).toBeInViewport();
   });
 

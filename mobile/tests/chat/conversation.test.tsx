@@ -42,6 +42,12 @@ async function renderChatWithQuestion() {
   return { ken, mia, question, ...controls };
 }
 
+async function startEdit(oldText: string, newText: string) {
+  await openMessageMenu(oldText);
+  await pressButton('Edit');
+  await typeMessage(newText);
+}
+
 describe('the chat screen', () => {
   test('an empty chat leads to Invite', async () => {
     await renderChat(await createGroup(getServer()));
@@ -97,6 +103,15 @@ describe('the chat screen', () => {
 
     expect(await screen.findByText('Blocked member · 2 messages')).toBeOnTheScreen();
     expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  test('a message over the limit shows its length and cannot be sent', async () => {
+    await renderChat(await createGroup(getServer()));
+
+    await typeMessage('😀'.repeat(4001));
+
+    expect(screen.getByText('4001/4000')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Send')).toBeDisabled();
   });
 
   test('a link opens without the punctuation that follows it', async () => {
@@ -206,9 +221,7 @@ describe('editing, deleting and copying', () => {
     await setMessageAge(getServer(), await sendMessage(ken, 'Room B'), 2);
     await renderChat(ken);
 
-    await openMessageMenu('Room B');
-    await pressButton('Edit');
-    await typeMessage('Room C');
+    await startEdit('Room B', 'Room C');
     await pressButton('Save changes');
     await waitFor(async () => expect((await listMessages(ken))[1]?.body).toBe('Room C'));
     expect(screen.getByText('Room C edited')).toBeOnTheScreen();
@@ -222,9 +235,7 @@ describe('editing, deleting and copying', () => {
     const { ken } = await createClub();
     const message = await sendMessage(ken, 'Room B');
     await renderChat(ken);
-    await openMessageMenu('Room B');
-    await pressButton('Edit');
-    await typeMessage('Room C');
+    await startEdit('Room B', 'Room C');
     await setMessageAge(getServer(), message, 25);
 
     await pressButton('Save changes');
@@ -232,6 +243,17 @@ describe('editing, deleting and copying', () => {
     expect(await screen.findByText(/only be edited for 24 hours/)).toBeOnTheScreen();
     expect(screen.getByLabelText('You Room B')).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Room C');
+  });
+
+  test('leaving the chat with an unsaved edit asks first', async () => {
+    const { ken } = await createClub();
+    await sendMessage(ken, 'Room B');
+    await renderChat(ken);
+    await startEdit('Room B', 'Room C');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('a confirmed deletion erases the message and its quote', async () => {

@@ -12,7 +12,9 @@ import { CharacterCounter } from '@/components/forms/CharacterCounter';
 import { FieldMessage } from '@/components/forms/FieldMessage';
 import { AttachButton } from '@/components/media/AttachButton';
 import { DraftAttachments } from '@/components/media/DraftAttachments';
+import { AlertDialog } from '@/components/modals/AlertDialog';
 import { IconButton } from '@/components/ui/IconButton';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useSnackbarOffset } from '@/hooks/useSnackbar';
 import { playHaptic } from '@/utils/haptics';
 
@@ -32,6 +34,10 @@ export function MessageInputBar({ inputRef, onSend, ...options }: MessageInputBa
   const { replyTo, canSubmit, characterCount, errorText } = composer;
   const quotedSender = useAppSelector(
     (state) => replyTo && selectProfile(state, groupId, replyTo.senderProfileId),
+  );
+  // A draft is stored, but an edit is not.
+  const discardPrompt = useDiscardPrompt(
+    editedMessage !== null && composer.body !== editedMessage.body,
   );
   const [height, setHeight] = useState(0);
   useSnackbarOffset(height);
@@ -93,6 +99,7 @@ export function MessageInputBar({ inputRef, onSend, ...options }: MessageInputBa
           onPress={submitMessage}
         />
       </View>
+      <AlertDialog {...discardPrompt.dialogProps} />
     </View>
   );
 }

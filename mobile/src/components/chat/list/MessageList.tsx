@@ -56,16 +56,18 @@ export function MessageList({
   const { isAtEnd, updateIsAtEnd, handleLayout } = useListEnd(listRef);
   const isJumping = paging !== null && !paging.error && isJumpRequest(paging.request);
   const isSettled = !isPositioning && !isJumping && !chat.isCatchingUp;
-  const canPage = !isPositioning && !paging;
-  const loadOlder = canPage && hasOlder ? () => showPage('older') : undefined;
-  const loadNewer = canPage && hasNewer ? () => showPage('newer') : undefined;
+  // A failed request waits for Retry, and does not block the other direction.
+  const canLoadPage = (request: PageRequest) =>
+    !isPositioning && (!paging || (paging.error !== null && paging.request !== request));
+  const loadOlder = hasOlder && canLoadPage('older') ? () => showPage('older') : undefined;
+  const loadNewer = hasNewer && canLoadPage('newer') ? () => showPage('newer') : undefined;
 
   // `onViewableItemsChanged` compares indexes, so it would miss a row that replaces another.
   function reportVisibleRows() {
     const range = isSettled ? listRef.current?.computeVisibleIndices() : undefined;
     setVisibleRows(range ? rows.slice(range.startIndex, range.endIndex + 1) : []);
     // `onStartReached` does not repeat after a page that adds no height, such as a blocked run.
-    if (range?.startIndex === 0) {
+    if (range?.startIndex === 0 && !paging) {
       loadOlder?.();
     }
   }
@@ -116,7 +118,9 @@ export function MessageList({
         }}
         onLoad={handleLoad}
       />
-      {paging && <PagingStatus paging={paging} onRetry={() => showPage(paging.request)} />}
+      {paging && (
+        <PagingStatus hasFailed={paging.error !== null} onRetry={() => showPage(paging.request)} />
+      )}
       {(hasNewer || !isAtEnd) && (
         <ScrollToLatestButton unreadCount={group.unreadCount} onPress={() => showPage('latest')} />
       )}
