@@ -7,7 +7,6 @@ import type {
   GuestSession,
   InviteData,
   MessageData,
-  MessageSend,
   OwnProfileData,
 } from '@engawa/core/api/generated';
 import { sendRequest } from '@engawa/core/api/http';
@@ -130,7 +129,7 @@ export async function sendEvent<Name extends keyof ClientEventPayloads>(
 export function sendMessage(
   sender: Member,
   body: string,
-  fields: Partial<MessageSend> = {},
+  fields: Partial<ClientEventPayloads['message:send']> = {},
 ): Promise<MessageData> {
   const payload = { groupId: sender.groupId, clientId: randomUUID(), body, ...fields };
   return sendEvent(sender, 'message:send', payload);
