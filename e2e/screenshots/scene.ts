@@ -6,13 +6,27 @@ import { REPOSITORY_DIRECTORY } from '../support/commands';
 import { test } from '../support/fixtures';
 import { DESKTOP_VIEWPORT, PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from '../support/viewports';
 
-/** The app preview reads the size and theme in JavaScript, so it needs frames to render them. */
+const STABLE_FRAME_COUNT = 4;
+// A spinner or a skeleton never stops.
+const MAX_FRAME_COUNT = 45;
+
+/** Waits until the DOM stops changing. The app preview resizes and animates in JavaScript. */
 async function waitForRender(page: Page): Promise<void> {
-  await page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
-    await new Promise(requestAnimationFrame);
-  });
+  await page.evaluate(
+    async ({ stableFrameCount, maxFrameCount }) => {
+      let frameIndex = 0;
+      let changedFrameIndex = 0;
+      const observer = new MutationObserver(() => (changedFrameIndex = frameIndex));
+      observer.observe(document, { attributes: true, childList: true, subtree: true });
+      while (frameIndex < Math.min(changedFrameIndex + stableFrameCount, maxFrameCount)) {
+        await new Promise(requestAnimationFrame);
+        await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 100 }));
+        frameIndex += 1;
+      }
+      observer.disconnect();
+    },
+    { stableFrameCount: STABLE_FRAME_COUNT, maxFrameCount: MAX_FRAME_COUNT },
+  );
 }
 
 /** The loops end on the light theme at the initial size, in which the scene continues. */
