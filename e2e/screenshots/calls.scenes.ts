@@ -33,11 +33,11 @@ async function createClub(server: ServerInfo) {
   return { ken, haruka };
 }
 
-scene('outgoing call and its results', async ({ openApp, server, t, capture }) => {
+scene('calls without audio and their results', async ({ openApp, server, t, capture }) => {
   const { ken, haruka } = await createClub(server);
   const app = await openApp(ken.email);
   await disableLongTimeouts(app);
-  async function captureStatus(status: 'calling' | 'ringing' | 'declined' | 'busy') {
+  async function captureStatus(status: 'calling' | 'ringing' | 'connecting' | 'declined' | 'busy') {
     await app.getByText(t(`calls.status.${status}`), { exact: true }).waitFor();
     await capture(app, `call-${status}`);
   }
@@ -63,12 +63,22 @@ scene('outgoing call and its results', async ({ openApp, server, t, capture }) =
 
   await callAgain();
   await sendCallEvent(haruka, 'call:answer');
+  await captureStatus('connecting');
   await sendCallEvent(haruka, 'call:end', { isFailed: true });
   await app.getByText(t('calls.status.failed')).waitFor();
   await capture(app, 'call-failed');
 
+  await ringMember(haruka, ken);
+  await app.getByText(t('calls.status.incoming')).waitFor();
+  await sendCallEvent(ken, 'call:answer');
+  await app.getByText(t('calls.status.answeredElsewhere')).waitFor();
+  await capture(app, 'call-answered-elsewhere');
+  await sendCallEvent(ken, 'call:end');
+  await getButton(app, t('common.close')).click();
+
+  await addMissedCall(haruka, ken);
   await ringMember(haruka, await addMember(ken, 'Daniel'));
-  await getButton(app, t('calls.controls.callAgain')).click();
+  await getButton(app, t('calls.missed.callBackLabel', { name: 'Haruka' })).click();
   await captureStatus('busy');
 });
 

@@ -2,18 +2,18 @@ import type { CallServices } from '@/services/call/types';
 
 import { browserWebRtc } from './browserWebRtc';
 
-const noop = () => {};
+const ignoreCommand = () => {};
 
 /** A browser has no ringer, audio routes or foreground service. */
 export const previewCallServices: CallServices = {
   callAudio: {
-    startRingtone: noop,
-    stopRingtone: noop,
-    startSession: noop,
-    stopSession: noop,
-    startRingback: noop,
-    stopRingback: noop,
-    setSpeaker: noop,
+    startRingtone: ignoreCommand,
+    stopRingtone: ignoreCommand,
+    startSession: ignoreCommand,
+    stopSession: ignoreCommand,
+    startRingback: ignoreCommand,
+    stopRingback: ignoreCommand,
+    setSpeaker: ignoreCommand,
   },
   foregroundService: { startService: () => Promise.resolve() },
   webRtc: browserWebRtc,

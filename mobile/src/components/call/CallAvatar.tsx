@@ -16,7 +16,7 @@ import { ProfileAvatar } from '@/components/avatars/ProfileAvatar';
 
 const RING_INDEXES = [0, 1, 2];
 const RING_LOOP_MS = 1200;
-const RING_START_OPACITY = 0.15;
+const RING_START_OPACITY = 0.11;
 /** The diameter at which a ring has faded out, relative to the avatar. */
 const RING_END_RATIO = 2.1;
 const REDUCED_MOTION_PROGRESS = 0.6;
@@ -28,7 +28,7 @@ function ExpandingRing({ index }: { index: number }) {
   const ringStyle = useAnimatedStyle(() => {
     const expansion = (index + loopProgress.get()) / RING_INDEXES.length;
     return {
-      opacity: RING_START_OPACITY * (1 - expansion),
+      opacity: RING_START_OPACITY * (1 - expansion ** 2),
       transform: [{ scale: interpolate(expansion, [0, 1], [1 / RING_END_RATIO, 1]) }],
     };
   });

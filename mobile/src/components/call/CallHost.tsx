@@ -1,3 +1,4 @@
+import { useServerEvent } from '@engawa/core/realtime/useServerEvent';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +17,8 @@ export function CallHost({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const insetsBelowBanner = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   useCallFeedback(call);
+  // An open sheet would stay beneath the incoming call, where Answer could not show it.
+  useServerEvent('call:invite', microphonePermission.sheetProps.onClose);
 
   return (
     <View className="flex-1">

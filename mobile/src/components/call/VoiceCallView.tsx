@@ -50,7 +50,8 @@ function CallHeader({ call }: { call: VisibleCall }) {
 export function VoiceCallView({ call }: { call: VisibleCall }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_MAX_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_MAX_HEIGHT;
 
   return (
     <View
