@@ -35,3 +35,9 @@ export function createGuestSession(groupId: string): Promise<GuestSession> {
   const body: GuestSessionCreate = { groupId, deviceKey: getOrCreateDeviceKey() };
   return sendRequest({ url: '/guests/session', method: 'POST', body });
 }
+
+/** Also works for a former or suspended guest, who has no token. */
+export function deleteGuestData(groupId: string): Promise<void> {
+  const body: GuestSessionCreate = { groupId, deviceKey: readDeviceKey() };
+  return sendRequest({ url: '/guests/deletion', method: 'POST', body });
+}

@@ -5,12 +5,23 @@ import { PageLayout } from '@/components/layout/PageLayout';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 
-export function InviteSkeleton({ error, onRetry }: { error?: AppError; onRetry: () => void }) {
+interface InviteSkeletonProps {
+  error?: AppError;
+  errorTitle?: string;
+  onRetry: () => void;
+}
+
+export function InviteSkeleton({ error, errorTitle, onRetry }: InviteSkeletonProps) {
   const { t } = useTranslation();
   return (
     <PageLayout title={t('common.appName')}>
       {error && (
-        <ErrorAlert title={t('join.loadFailed')} error={error} className="mb-4" onRetry={onRetry} />
+        <ErrorAlert
+          title={errorTitle ?? t('join.loadFailed')}
+          error={error}
+          className="mb-4"
+          onRetry={onRetry}
+        />
       )}
       <Skeleton isPaused={Boolean(error)}>
         <SkeletonBlock className="h-40 rounded-sheet" />

@@ -3,27 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { LegalConsent } from '@/components/layout/LegalLinks';
 import { PageLayout } from '@/components/layout/PageLayout';
-import { LinkButton } from '@/components/ui/Button';
 import type { InviteRefusal } from '@/services/inviteState';
 
 import { InAppBrowserHint } from './InAppBrowserHint';
 import { InviteCover } from './InviteCover';
 import { JoinForm } from './JoinForm';
+import { OpenInAppRow } from './OpenInAppRow';
 
 function JoinFooter({ inviteToken }: { inviteToken: string }) {
   const { t } = useTranslation();
   return (
     <>
-      <div className="mb-3 flex flex-wrap items-center justify-between border-t pt-2">
-        <p className="text-bodyMedium">{t('join.app.prompt')}</p>
-        <LinkButton
-          href={`engawa://i/${inviteToken}`}
-          label={t('join.app.open')}
-          variant="text"
-          isCompact
-          className="-me-4"
-        />
-      </div>
+      <OpenInAppRow path={`i/${inviteToken}`} />
       <LegalConsent markup={t('legal.joinConsent')} />
     </>
   );

@@ -1,0 +1,29 @@
+import { lazy, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MdPersonAddAlt } from 'react-icons/md';
+
+import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
+import { IconButton } from '@/components/ui/IconButton';
+
+const InviteDialog = lazy(() => import('@/components/invites/InviteDialog'));
+
+export function InviteButton({ groupId }: { groupId: string }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeDialog = () => setIsOpen(false);
+  return (
+    <>
+      <IconButton
+        icon={MdPersonAddAlt}
+        label={t('invites.title')}
+        aria-haspopup="dialog"
+        onClick={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <LazyDialogBoundary onClose={closeDialog}>
+          <InviteDialog groupId={groupId} onClose={closeDialog} />
+        </LazyDialogBoundary>
+      )}
+    </>
+  );
+}
