@@ -3,7 +3,7 @@ import type { i18n as I18n } from 'i18next';
 import type { Language } from './languages';
 import type { StringTable } from './stringTable';
 
-const TABLE_IMPORTS: Record<Language, () => Promise<{ default: StringTable }>> = {
+export const TABLE_IMPORTS: Record<Language, () => Promise<{ default: StringTable }>> = {
   ja: () => import('./locales/ja'),
   en: () => import('./locales/en'),
   'zh-Hans': () => import('./locales/zh-Hans'),

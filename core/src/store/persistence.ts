@@ -1,6 +1,7 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
-import { createTransform, type PersistConfig, persistReducer } from 'redux-persist';
+import { createTransform, getStoredState, type PersistConfig, persistReducer } from 'redux-persist';
 
+import type { GroupData } from '../api/generated';
 import type { Chat } from '../chat/chatsSlice';
 import { createMergingStorage, type KeyValueStorage } from './mergingStorage';
 import { reducers } from './reducer';
@@ -42,6 +43,20 @@ export interface PersistenceOptions {
   storage: KeyValueStorage;
 }
 
+function getKeyPrefix(accountId: string): string {
+  return `engawa:${accountId}:`;
+}
+
+/** Returns an account's cached groups without starting its client. */
+export async function readStoredGroups({
+  accountId,
+  storage,
+}: PersistenceOptions): Promise<GroupData[]> {
+  const config = { key: 'groups', keyPrefix: getKeyPrefix(accountId), storage };
+  const state = (await getStoredState(config)) as ReturnType<typeof reducers.groups> | undefined;
+  return Object.values(state?.byId ?? {});
+}
+
 /** `onStorageError` is called when a draft or the outbox could not be written. */
 export function createPersistedReducer(
   { accountId, storage }: PersistenceOptions,
@@ -54,7 +69,7 @@ export function createPersistedReducer(
   ) => {
     // A rehydration that timed out would overwrite the stored state with the initial one.
     const defaults = { key, storage, version: FORMAT_VERSION, timeout: 0 };
-    const keyPrefix = `engawa:${accountId}:`;
+    const keyPrefix = getKeyPrefix(accountId);
     return persistReducer({ ...defaults, keyPrefix, ...config }, reducer) as Reducer<State>;
   };
   const buildUserInputConfig = () => ({
