@@ -15,12 +15,13 @@ import { playHaptic } from '@/utils/haptics';
 
 const OPTION_HEIGHT = 40;
 // A long label widens its option, and large text wraps the row.
-const OPTION_STYLE = { flexGrow: 1, minWidth: '28%' } as const;
+const OPTION_STYLE = { flexGrow: 1, minWidth: '25%' } as const;
 
 function RsvpOption({ answer, rsvp }: { answer: RsvpAnswer; rsvp: RsvpState }) {
   const { t } = useTranslation();
   const isSelected = rsvp.answer === answer;
-  const selectedClassName = answer === 'going' ? 'bg-positiveFill' : 'bg-inverseContainer';
+  const selectedClassName =
+    answer === 'going' ? 'bg-positiveFill' : 'border border-controlOutline bg-inverseContainer';
 
   function selectAnswer() {
     if (!isSelected) {

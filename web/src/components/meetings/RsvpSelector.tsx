@@ -21,7 +21,12 @@ function RsvpButton({ answer, rsvp }: { answer: RsvpAnswer; rsvp: RsvpState }) {
         'pressable touch-target flex min-h-10 min-w-fit flex-1 items-center justify-center gap-1 rounded-full',
         'border border-transparent px-1.5 text-bodyMedium font-semibold enabled:hover:brightness-95 disabled:opacity-60',
         isPressed
-          ? ['text-textOnFill', answer === 'going' ? 'bg-positiveFill' : 'bg-inverseContainer']
+          ? [
+              'text-textOnFill',
+              answer === 'going'
+                ? 'bg-positiveFill'
+                : 'bg-inverseContainer dark:border-controlOutline',
+            ]
           : 'bg-neutralContainer',
       )}
       onClick={isPressed ? undefined : () => rsvp.setAnswer(answer)}

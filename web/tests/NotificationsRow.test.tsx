@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react';
+import userEvent from '@testing-library/user-event';
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { getNotificationStatus } from '@/components/notifications/browserNotifications';
+import { NotificationsRow } from '@/components/notifications/NotificationsRow';
+
+import { renderWithProviders } from './renderWithProviders';
+
+afterEach(() => {
+  vi.unstubAllGlobals();
+  localStorage.clear();
+});
+
+function stubNotification(answer: NotificationPermission, { isConstructible = true } = {}) {
+  class FakeNotification extends EventTarget {
+    static permission: NotificationPermission = 'default';
+
+    static async requestPermission() {
+      FakeNotification.permission = answer;
+      return answer;
+    }
+
+    constructor() {
+      super();
+      if (!isConstructible) throw new TypeError('Illegal constructor');
+    }
+  }
+  vi.stubGlobal('Notification', FakeNotification);
+}
+
+const renderRow = () => renderWithProviders(<NotificationsRow groupId="go-club" />);
+const clickSwitch = () => userEvent.click(screen.getByRole('switch'));
+
+test('switches notifications on for its group only', async () => {
+  stubNotification('granted');
+  renderRow();
+
+  await clickSwitch();
+
+  expect(screen.getByRole('switch').ariaChecked).toBe('true');
+  expect(['go-club', 'choir'].map(getNotificationStatus)).toEqual(['on', 'off']);
+});
+
+test('switches them off again', async () => {
+  stubNotification('granted');
+  renderRow();
+
+  await clickSwitch();
+  await clickSwitch();
+
+  expect(getNotificationStatus('go-club')).toBe('off');
+});
+
+test('explains a denied permission', async () => {
+  stubNotification('denied');
+  renderRow();
+
+  await clickSwitch();
+
+  expect(screen.queryByText(/Blocked by this browser/)).not.toBeNull();
+});
+
+test('explains a browser that grants the permission but cannot create a notification', async () => {
+  stubNotification('granted', { isConstructible: false });
+  renderRow();
+
+  await clickSwitch();
+
+  expect(screen.queryByText(/This browser can’t show them/)).not.toBeNull();
+  expect(getNotificationStatus('go-club')).toBe('off');
+});
+
+test('is disabled in a browser without the Notification API', () => {
+  renderRow();
+
+  expect(screen.getByRole<HTMLButtonElement>('switch').disabled).toBe(true);
+});
