@@ -111,12 +111,12 @@ test('formats a meeting in its own time zone', () => {
   );
 
   expect(texts).toEqual([
-    '現地時間（GMT+9）：4月11日(日) 9:00',
-    'Meeting’s time zone (GMT+9): Sun, Apr 11 · 9:00 AM',
-    '聚会当地时间（GMT+9）：4月11日周日 09:00',
-    '聚會當地時間（GMT+9）：4月11日週日 上午9:00',
-    '현지 시간(GMT+9): 4월 11일 (일) 오전 9:00',
-    'Hora del lugar (GMT+9): dom, 11 abr · 9:00',
+    '現地時間（GMT+9）\n4月11日(日) 9:00',
+    'Meeting’s time zone (GMT+9)\nSun, Apr 11 · 9:00 AM',
+    '聚会当地时间（GMT+9）\n4月11日周日 09:00',
+    '聚會當地時間（GMT+9）\n4月11日週日 上午9:00',
+    '현지 시간(GMT+9)\n4월 11일 (일) 오전 9:00',
+    'Hora del lugar (GMT+9)\ndom, 11 abr · 9:00',
   ]);
 });
 
