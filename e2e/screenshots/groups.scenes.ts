@@ -3,26 +3,18 @@ import {
   callApi,
   createGroup,
   generateEmail,
-  type Member,
   sendMessage,
 } from '@engawa/test-support/clients';
 import { makeGroupReadOnly, startJoining } from '@engawa/test-support/groups';
 import { generatePhoto, uploadFile } from '@engawa/test-support/media';
+import { getTokyoTime, planMeeting } from '@engawa/test-support/meetings';
 import { executeSql, type ServerInfo } from '@engawa/test-support/server';
 
 import { openChat, pressButton, waitForDialog } from '../support/appNavigation';
 import { openAppThroughProxy } from '../support/appNetwork';
 import { scene } from './scene';
 
-const DAY_MS = 86_400_000;
 const DESCRIPTION = 'Friendly games every other Saturday. Beginners welcome, boards provided.';
-
-async function planMeeting(creator: Member, dayCount: number): Promise<void> {
-  const startsAt = new Date(Date.now() + dayCount * DAY_MS);
-  startsAt.setUTCHours(10, 0, 0, 0);
-  const meeting = { title: 'Practice', startsAt, timeZone: 'Asia/Tokyo' };
-  await callApi(creator, 'PUT', `/groups/${creator.groupId}/meeting`, meeting);
-}
 
 async function createClubs(server: ServerInfo, email: string): Promise<void> {
   const createClub = (name: string) => createGroup(server, { name, email });
@@ -44,12 +36,12 @@ async function createClubs(server: ServerInfo, email: string): Promise<void> {
   await callApi(photoClub, 'PUT', `/groups/${photoClub.groupId}/mute`, { isMuted: true });
 
   const studyGroup = await createClub('JLPT N2 Study Group at the Central Library');
-  await planMeeting(studyGroup, 1);
+  await planMeeting(studyGroup, { startsAt: getTokyoTime(1, '19:00') });
   await sendMessage(await addMember(studyGroup, 'Wei'), 'Is question 14 a typo, or is it just me?');
 
   const goClub = await createClub('Go Club');
   const daniel = await addMember(goClub, 'Daniel');
-  await planMeeting(goClub, 2);
+  await planMeeting(goClub);
   await sendMessage(daniel, 'Count me in');
   await sendMessage(daniel, 'I can bring two spare boards');
 }
@@ -139,7 +131,7 @@ scene('profile setup after an invite', async ({ openApp, server, t, capture }) =
 
 scene('group details', async ({ openApp, server, t, capture }) => {
   const creator = await createGroup(server, { description: DESCRIPTION });
-  await planMeeting(creator, 2);
+  await planMeeting(creator);
   const app = await openApp(creator.email);
   await openChat(app);
   await pressButton(app, t('common.memberCount', { count: 1 }));

@@ -1,10 +1,9 @@
 import type { GroupData } from '@engawa/core/api/generated';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
-import { RefreshControl } from 'react-native';
+import { useRef } from 'react';
 
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 
 import { GroupListItem } from './GroupListItem';
 
@@ -21,16 +20,9 @@ function renderGroup({ item }: { item: GroupData }) {
 }
 
 export function GroupList({ groups, onRefresh }: GroupListProps) {
-  const colors = useThemeColors();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<GroupData>>(null);
   useScrollToTop(listRef);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
 
   return (
     <FlashList
@@ -39,15 +31,7 @@ export function GroupList({ groups, onRefresh }: GroupListProps) {
       keyExtractor={(group) => group.id}
       renderItem={renderGroup}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          tintColor={colors.textMuted}
-          colors={[colors.primaryForeground]}
-          progressBackgroundColor={colors.backgroundElevated}
-          onRefresh={() => void refreshList()}
-        />
-      }
+      refreshControl={refreshControl}
     />
   );
 }

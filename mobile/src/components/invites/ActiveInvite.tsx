@@ -22,14 +22,18 @@ export function ActiveInvite({ group, invite }: { group: GroupData; invite: Invi
   const isOffline = useAppSelector(selectIsOffline);
 
   return (
-    <ScrollView contentContainerClassName="grow gap-3 px-4 pb-2 pt-4">
-      <InviteCard groupName={group.name} invite={invite} />
-      {isOffline && <InlineAlert tone="primary" icon="cloud-off" message={t('invites.offline')} />}
-      <InviteLinkRow invite={invite} />
-      <AppText variant="bodyMedium" color="textMuted" className="grow px-2 text-center">
-        {t('invites.note')}
-      </AppText>
-      <View className="gap-1">
+    <>
+      <ScrollView contentContainerClassName="gap-3 px-4 pt-4">
+        <InviteCard groupName={group.name} invite={invite} />
+        {isOffline && (
+          <InlineAlert tone="primary" icon="cloud-off" message={t('invites.offline')} />
+        )}
+        <InviteLinkRow invite={invite} />
+        <AppText variant="bodyMedium" color="textMuted" className="px-2 text-center">
+          {t('invites.note')}
+        </AppText>
+      </ScrollView>
+      <View className="gap-1 px-4 pt-2">
         <AppButton
           icon="share"
           label={t('invites.share')}
@@ -43,6 +47,6 @@ export function ActiveInvite({ group, invite }: { group: GroupData; invite: Invi
           </AppText>
         )}
       </View>
-    </ScrollView>
+    </>
   );
 }

@@ -14,8 +14,8 @@ import { PosterPreview } from './PosterPreview';
 import { usePosterExport } from './usePosterExport';
 
 const SCREEN_MARGIN = 16;
-/** The preview's width as a fraction of the window's height. It leaves the languages in view. */
-const PREVIEW_WIDTH_RATIO = 0.36;
+/** The preview's width as a fraction of the window's height. The page then fits most screens. */
+const PREVIEW_WIDTH_RATIO = 0.39;
 
 export function PosterEditor({ group, invite }: { group: GroupData; invite: InviteData }) {
   const { t, i18n } = useTranslation();
@@ -27,12 +27,12 @@ export function PosterEditor({ group, invite }: { group: GroupData; invite: Invi
 
   return (
     <>
-      <ScrollView contentContainerClassName="grow justify-center gap-4 p-4">
+      <ScrollView contentContainerClassName="gap-4 px-4 pt-4">
+        <PosterLanguagePicker selectedLanguage={language} onSelect={setLanguage} />
         <PosterPreview
           poster={poster}
           width={Math.min(width - 2 * SCREEN_MARGIN, height * PREVIEW_WIDTH_RATIO)}
         />
-        <PosterLanguagePicker selectedLanguage={language} onSelect={setLanguage} />
       </ScrollView>
       {hasFailed && <InlineAlert className="mx-4" message={t('invites.poster.failed')} />}
       <View className="flex-row flex-wrap gap-2 px-4 py-3">
