@@ -37,11 +37,11 @@ export function InlineAlert({
   return (
     <FadeInView durationMs={DURATIONS_MS.error}>
       <View
-        className={`flex-row gap-2.5 rounded-field px-3.5 py-3 ${action ? 'items-center' : 'items-start'} ${className}`}
+        className={`flex-row flex-wrap justify-end gap-2.5 rounded-field px-3.5 py-3 ${action ? 'items-center' : 'items-start'} ${className}`}
         style={{ backgroundColor: colors[container] }}
       >
         <Icon name={icon ?? (isError ? 'error' : 'info')} size={20} color={foreground} />
-        <View accessible role={isError ? 'alert' : undefined} className="flex-1">
+        <View accessible role={isError ? 'alert' : undefined} className="min-w-[55%] flex-1">
           {title ? (
             <AppText
               variant="bodyMedium"
@@ -58,7 +58,7 @@ export function InlineAlert({
         {action && (
           <AppPressable
             hitSlop={getHitSlop(ACTION_HEIGHT)}
-            className="max-w-[45%] justify-center rounded-full bg-backgroundElevated px-4"
+            className="max-w-full justify-center rounded-full bg-backgroundElevated px-4"
             style={{ minHeight: ACTION_HEIGHT }}
             onPress={action.onPress}
           >
