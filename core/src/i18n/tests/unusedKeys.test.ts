@@ -6,7 +6,7 @@ import en from '../locales/en';
 import { listTableKeys } from './tableEntries';
 
 const REPOSITORY_ROOT = join(import.meta.dirname, '../../../..');
-const SOURCE_DIRECTORIES = ['core/src', 'mobile/src', 'web/src'];
+const SOURCE_DIRECTORIES = ['core/src', 'mobile/plugins', 'mobile/src', 'web/src'];
 const TEST_PATH_PATTERN = /\.test\.|[\\/]tests[\\/]/;
 // The static start of a template literal such as `errors.${code}`.
 const KEY_PREFIX_PATTERN = /(?<=`)\w+\.[\w.-]*(?=\$\{)/g;
@@ -27,9 +27,12 @@ test('every key is used by a source file', () => {
   const stringLiterals = new Set(sourceText.match(/(?<=['"`])[\w.-]+(?=['"`])/g));
   const keyPrefixes = sourceText.match(KEY_PREFIX_PATTERN) ?? [];
 
-  const unusedKeys = listTableKeys(en).filter(
-    (key) => !stringLiterals.has(key) && !keyPrefixes.some((prefix) => key.startsWith(prefix)),
-  );
+  const isUsed = (key: string) =>
+    stringLiterals.has(key) ||
+    keyPrefixes.some((prefix) => key.startsWith(prefix)) ||
+    sourceText.includes(`BUNDLED_TABLES[language].${key}`);
+
+  const unusedKeys = listTableKeys(en).filter((key) => !isUsed(key));
 
   expect(unusedKeys).toEqual([]);
 });
