@@ -4,8 +4,9 @@ import type { ServerInfo } from '@engawa/test-support/server';
 import type { Page } from '@playwright/test';
 
 import { expectNoAxeViolations } from '../support/accessibility';
+import { openChat } from '../support/appNavigation';
 import { expect, test } from '../support/fixtures';
-import { DESKTOP_VIEWPORT } from '../support/viewports';
+import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/viewports';
 import { joinChat } from '../support/webChat';
 
 test.use({ viewport: DESKTOP_VIEWPORT });
@@ -25,6 +26,22 @@ async function openViewer(page: Page, server: ServerInfo) {
   await viewer.getByRole('img', { name: 'Photo 1 of 3' }).waitFor();
   return viewer;
 }
+
+test("the app's viewer moves by a swipe", async ({ openApp, server }) => {
+  const ken = await createGroup(server);
+  await sendFiles(ken, [photoPath, photoPath]);
+  const app = await openApp(ken.email, { viewport: PHONE_VIEWPORT });
+  await openChat(app);
+  await app.getByRole('button', { name: 'Photo 1 of 2' }).click();
+  await app.getByRole('img', { name: 'Photo 1 of 2' }).hover();
+
+  await app.mouse.move(340, 400);
+  await app.mouse.down();
+  await app.mouse.move(40, 400, { steps: 10 });
+  await app.mouse.up();
+
+  await expect(app.getByText('2 of 2')).toBeVisible();
+});
 
 test('the viewer works by keyboard and returns the focus', async ({ page, server }) => {
   const viewer = await openViewer(page, server);

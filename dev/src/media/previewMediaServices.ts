@@ -28,6 +28,6 @@ export const previewMediaServices: MediaServices = {
   remoteMedia: {
     downloadFile,
     // A `<video>` element cannot send the Authorization header.
-    loadVideo: async (player, source) => player.replaceAsync(await downloadFile(source)),
+    resolveVideoSource: async (source) => ({ uri: await downloadFile(source) }),
   },
 };

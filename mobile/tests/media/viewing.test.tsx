@@ -1,6 +1,7 @@
 import { addGuest, createGroup, sendEvent } from '@engawa/test-support/clients';
 import { generatePhoto, generatePortraitVideo, sendFiles } from '@engawa/test-support/media';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { openChat } from '../support/navigation';
 import { renderApp } from '../support/renderApp';
@@ -25,6 +26,10 @@ async function renderChatWithFiles(filePaths: string[]) {
   await openChat();
   const deleteMessage = () => sendEvent(mia, 'message:delete', { messageId: message.id });
   return { ken, services, deleteMessage };
+}
+
+function getPlayer() {
+  return screen.getByTestId('video').props.player;
 }
 
 async function openMediaList() {
@@ -58,29 +63,43 @@ describe('the viewer', () => {
     expect(await screen.findByText('3 of 3')).toBeOnTheScreen();
   });
 
+  test('closes when the photo is pulled down', async () => {
+    await renderChatWithFiles([photoPath]);
+    await pressButton('Photo 1 of 1');
+    await screen.findByLabelText('Save or share');
+    const events = [0, 20, 300, 300].map((translationY) => ({
+      translationY,
+      velocityX: 0,
+      velocityY: 500,
+    }));
+
+    await act(async () => fireGestureHandler(getByGestureTestId('pan'), events));
+
+    await waitFor(() => expect(screen.queryByLabelText('Save or share')).not.toBeOnTheScreen());
+  });
+
   test('plays a video with the session token until it is paused', async () => {
-    const { ken, services } = await renderChatWithFiles([videoPath]);
+    const { ken } = await renderChatWithFiles([videoPath]);
     await pressButton('Video 1 of 1');
 
     await pressButton('Pause');
 
-    const [player, source] = services.remoteMedia.loadVideo.mock.lastCall ?? [];
-    expect(source?.headers).toEqual({ Authorization: `Bearer ${ken.token}` });
-    expect(player?.playing).toBe(false);
+    expect(getPlayer().source.headers).toEqual({ Authorization: `Bearer ${ken.token}` });
+    expect(getPlayer().playing).toBe(false);
   });
 
   test('seeks to the position of the slider', async () => {
-    const { services } = await renderChatWithFiles([videoPath]);
+    await renderChatWithFiles([videoPath]);
     await pressButton('Video 1 of 1');
 
     await fireEventAsync(await screen.findByLabelText('Playback position'), 'valueChange', 1);
 
-    expect(services.remoteMedia.loadVideo.mock.lastCall?.[0].currentTime).toBe(1);
+    expect(getPlayer().currentTime).toBe(1);
   });
 
   test('plays a video that failed to load after Retry', async () => {
     const { services } = await renderChatWithFiles([videoPath]);
-    services.remoteMedia.loadVideo.mockRejectedValueOnce(new Error('connection reset'));
+    services.remoteMedia.resolveVideoSource.mockRejectedValueOnce(new Error('connection reset'));
     await pressButton('Video 1 of 1');
 
     await pressButton('Retry');

@@ -6,7 +6,6 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
 } from 'expo-image-picker';
-import type { VideoPlayer } from 'expo-video';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 
 import { deviceMediaServices } from '@/services/media/deviceMediaServices';
@@ -207,10 +206,6 @@ describe('remoteMedia', () => {
   });
 
   test('streams a video with the headers', async () => {
-    const player = { replaceAsync: jest.fn() };
-
-    await remoteMedia.loadVideo(player as unknown as VideoPlayer, SOURCE);
-
-    expect(player.replaceAsync).toHaveBeenCalledWith(SOURCE);
+    expect(await remoteMedia.resolveVideoSource(SOURCE)).toEqual(SOURCE);
   });
 });

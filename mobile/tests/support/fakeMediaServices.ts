@@ -5,7 +5,7 @@ import { checkVideoLimits } from '@engawa/core/media/limits';
 import type { LocalMedia, UploadRequest } from '@engawa/core/media/localMedia';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
-import type { MediaServices } from '@/services/media/types';
+import type { MediaServices, MediaSource } from '@/services/media/types';
 
 /** The `uri` of an asset is a path on this machine, whose content is really uploaded. */
 function createFakeMediaFiles() {
@@ -52,9 +52,7 @@ export function createFakeMediaServices() {
     },
     remoteMedia: {
       downloadFile: jest.fn(async (_source: unknown, fileName: string) => `file:///${fileName}`),
-      loadVideo: jest.fn<Promise<void>, Parameters<MediaServices['remoteMedia']['loadVideo']>>(
-        async (player) => player.emit('statusChange', { status: 'readyToPlay' }),
-      ),
+      resolveVideoSource: jest.fn(async (source: MediaSource) => source),
     },
   } satisfies MediaServices;
 }

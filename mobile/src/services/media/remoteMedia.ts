@@ -7,5 +7,6 @@ export const remoteMedia: RemoteMedia = {
     const destination = new File(Paths.cache, fileName);
     return (await File.downloadFileAsync(uri, destination, { headers, idempotent: true })).uri;
   },
-  loadVideo: (player, source) => player.replaceAsync(source),
+  // The native players send the headers, so they stream from the server.
+  resolveVideoSource: (source) => Promise.resolve(source),
 };

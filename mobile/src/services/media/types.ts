@@ -1,6 +1,5 @@
 import type { MediaStore } from '@engawa/core/media/localMedia';
 import type { ImagePickerAsset } from 'expo-image-picker';
-import type { VideoPlayer } from 'expo-video';
 
 /** Android's camera intent captures either photos or videos, so they are separate sources. */
 export type PickerSource = 'library' | 'photoCamera' | 'videoCamera';
@@ -20,7 +19,8 @@ export interface MediaSource {
 export interface RemoteMedia {
   /** Returns the URI of a temporary local copy. */
   downloadFile: (source: MediaSource, fileName: string) => Promise<string>;
-  loadVideo: (player: VideoPlayer, source: MediaSource) => Promise<void>;
+  /** Returns a source that the platform's video player can load. */
+  resolveVideoSource: (source: MediaSource) => Promise<MediaSource>;
 }
 
 export interface MediaServices {

@@ -7,8 +7,8 @@ function setPlayerTime(player: VideoPlayer, seconds: number): void {
 }
 
 export function usePlayback(player: VideoPlayer) {
-  const isPlaying = useEvent(player, 'playingChange')?.isPlaying ?? false;
-  const isLoading = useEvent(player, 'statusChange')?.status === 'loading';
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
   const [seconds, setSeconds] = useState(0);
   const [isSeeking, setIsSeeking] = useState(false);
 
@@ -29,7 +29,7 @@ export function usePlayback(player: VideoPlayer) {
 
   return {
     isPlaying,
-    isLoading,
+    isLoading: status === 'loading',
     seconds,
     togglePlayback: () => (isPlaying ? player.pause() : player.play()),
     startSeeking: () => setIsSeeking(true),

@@ -1,9 +1,10 @@
 import type { MediaViewerState } from '@engawa/core/media/useMediaViewer';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useMediaSource } from '@/hooks/useMediaSource';
+import type { MediaSource } from '@/services/media/types';
 import { useServices } from '@/services/ServicesContext';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
@@ -19,30 +20,37 @@ export function useViewerPlayer({
   recordFailure,
 }: MediaViewerState): VideoPlayer | null {
   const { remoteMedia } = useServices();
-  const player = useVideoPlayer(null, configurePlayer);
   const isPlayable = item.kind === 'video' && getStatus(item) === 'ready';
   const source = useMediaSource(isPlayable ? item.url : null);
-
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (isPlayable && status === 'error') {
-      recordFailure(item.id);
-    }
-  });
+  const [resolution, setResolution] = useState<{ input: MediaSource; output: MediaSource }>();
+  const playerSource = resolution?.input === source ? resolution.output : null;
+  // A new source releases the previous player, which stops its sound and its download.
+  const player = useVideoPlayer(playerSource, configurePlayer);
 
   useEffect(() => {
-    // Not in the cleanup: on unmount the native player is already released.
-    player.pause();
     let isCurrent = true;
     if (source) {
-      remoteMedia.loadVideo(player, source).then(
-        () => isCurrent && player.play(),
-        () => isCurrent && recordFailure(item.id),
+      remoteMedia.resolveVideoSource(source).then(
+        (output) => isCurrent && setResolution({ input: source, output }),
+        () => recordFailure(item.id),
       );
     }
     return () => {
       isCurrent = false;
     };
-  }, [item.id, player, recordFailure, remoteMedia, source]);
+  }, [item.id, recordFailure, remoteMedia, source]);
 
-  return isPlayable ? player : null;
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (playerSource && status === 'error') {
+      recordFailure(item.id);
+    }
+  });
+
+  useEffect(() => {
+    if (playerSource) {
+      player.play();
+    }
+  }, [player, playerSource]);
+
+  return playerSource && player;
 }

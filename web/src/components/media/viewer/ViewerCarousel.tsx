@@ -21,6 +21,12 @@ declare module 'yet-another-react-lightbox' {
 }
 
 const PLUGINS = [Inline, Zoom];
+const STYLES = {
+  button: { padding: 4, filter: 'none' },
+  icon: { width: 40, height: 40, padding: 8, borderRadius: 20, background: 'var(--mediaOverlay)' },
+};
+
+const renderNothing = () => null;
 
 /** Swiping and zooming, by touch, mouse and keyboard. */
 export function ViewerCarousel({ viewer }: { viewer: MediaViewerState }) {
@@ -42,17 +48,19 @@ export function ViewerCarousel({ viewer }: { viewer: MediaViewerState }) {
       plugins={PLUGINS}
       slides={slides}
       index={viewer.index}
-      className="[&_button:disabled]:opacity-0"
+      styles={STYLES}
       carousel={{
         finite: true,
         padding: 0,
         preload: 1,
-        imageProps: ({ item }) => ({ onError: () => viewer.recordFailure(item.id) }),
+        imageProps: ({ item }) => ({ onErrorCapture: () => viewer.recordFailure(item.id) }),
       }}
       controller={{ closeOnEscape: false, touchAction: 'none' }}
       zoom={{ maxZoomPixelRatio: 4, scrollToZoom: true }}
       on={{ view: ({ index }) => viewer.setIndex(index) }}
       render={{
+        ...(items.length === 1 && { buttonPrev: renderNothing, buttonNext: renderNothing }),
+        ...(slides[viewer.index]?.type === 'custom' && { buttonZoom: renderNothing }),
         slide: ({ slide }) =>
           slide.type === 'custom' ? (
             <ViewerSlide viewer={viewer} item={slide.item} label={slide.alt} />

@@ -34,6 +34,7 @@ export function ViewerThumbnails({ viewer }: { viewer: MediaViewerState }) {
                 loading="lazy"
                 draggable={false}
                 className="size-full object-cover"
+                onError={(event) => (event.currentTarget.hidden = true)}
               />
             )}
           </button>

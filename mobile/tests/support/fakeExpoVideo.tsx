@@ -1,12 +1,16 @@
 // jest-expo has no native module for expo-video, whose import would throw.
 import { EventEmitter } from 'expo';
-import type { VideoPlayerEvents } from 'expo-video';
-import { useState } from 'react';
+import type { VideoPlayerEvents, VideoSource, VideoViewProps } from 'expo-video';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 
 class FakeVideoPlayer extends EventEmitter<VideoPlayerEvents> {
   playing = false;
   currentTime = 0;
+
+  constructor(public source: VideoSource) {
+    super();
+  }
 
   play() {
     this.playing = true;
@@ -19,10 +23,10 @@ class FakeVideoPlayer extends EventEmitter<VideoPlayerEvents> {
   }
 }
 
-export function useVideoPlayer() {
-  return useState(() => new FakeVideoPlayer())[0];
+export function useVideoPlayer(source: VideoSource) {
+  return useMemo(() => new FakeVideoPlayer(source), [source]);
 }
 
-export function VideoView() {
-  return <View />;
+export function VideoView(props: VideoViewProps) {
+  return <View testID="video" {...props} />;
 }
