@@ -1,4 +1,6 @@
-import { addGuest, createGroup, sendMessage } from '@engawa/test-support/clients';
+import { randomUUID } from 'node:crypto';
+
+import { addGuest, createGroup, getInvite, sendMessage } from '@engawa/test-support/clients';
 import type { ServerInfo } from '@engawa/test-support/server';
 import type { Page } from '@playwright/test';
 
@@ -44,7 +46,8 @@ test('acceptance check 8: a banned guest loses the chat and a valid invite is re
   await expect(page.getByText(SPAM_TEXT)).toBeHidden();
   await openInvite(page, creator);
   await expect(page.getByRole('heading')).toHaveText(t('join.banned.title'));
-  const data = { inviteToken: page.url().split('/').at(-1), displayName: 'Not Mia' };
+  const { token: inviteToken } = await getInvite(creator);
+  const data = { inviteToken, displayName: 'Maya', deviceKey: randomUUID() };
   const response = await page.request.post('/guests/join', { data });
   expect(await response.json()).toMatchObject({ code: 'member_banned' });
 });

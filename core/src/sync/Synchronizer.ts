@@ -28,7 +28,7 @@ export class Synchronizer {
   async synchronizeAccount(): Promise<void> {
     await Promise.all([
       this.fetchGroupList(),
-      this.store.dispatch(api.endpoints.listBlocks.initiate(undefined, FETCH_ONCE)),
+      this.fetchBlocks(),
       this.synchronizeObservedGroups(),
     ]);
   }
@@ -51,6 +51,16 @@ export class Synchronizer {
   private async synchronizeObservedGroups(): Promise<void> {
     const observed = [...this.groups.values()].filter((group) => group.observerCount > 0);
     await Promise.all(observed.map((group) => group.synchronizeGroup()));
+  }
+
+  /** RTK Query would reuse a request in flight, whose response can predate the latest change. */
+  private async fetchBlocks(): Promise<void> {
+    const { dispatch } = this.store;
+    const runningQuery = dispatch(api.util.getRunningQueryThunk('listBlocks', undefined));
+    // A running query is uninitialized when it ends because the client was stopped.
+    if (!runningQuery || !(await runningQuery).isUninitialized) {
+      await dispatch(api.endpoints.listBlocks.initiate(undefined, FETCH_ONCE));
+    }
   }
 
   /** A group that is joined or left while the request is in flight keeps its newer state. */
