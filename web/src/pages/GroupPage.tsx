@@ -29,7 +29,11 @@ export default function GroupPage() {
     case 'loading':
       return <ChatSkeleton error={state.error} onRetry={session.retrySession} />;
     case 'ended':
-      return <SessionEndNotice reason={state.reason} />;
+      return (
+        <GuestSessionContext value={session}>
+          <SessionEndNotice groupId={groupId} reason={state.reason} />
+        </GuestSessionContext>
+      );
     case 'ready':
       return (
         <GuestSessionContext key={state.profileId} value={session}>

@@ -1,8 +1,9 @@
 import type { GroupData } from '@engawa/core/api/generated';
-import { lazy, Suspense } from 'react';
+import { lazy, Suspense, useEffect } from 'react';
 
 import { NotificationHandler } from '@/components/notifications/NotificationHandler';
 import { useMediaQuery } from '@/hooks/useMediaQuery';
+import { registerServiceWorker } from '@/services/serviceWorker';
 import { fitToVisualViewport } from '@/utils/visualViewport';
 
 import { ChatPane } from './ChatPane';
@@ -13,6 +14,7 @@ const MembersPane = lazy(() => import('@/components/group/MembersPane'));
 export function ChatLayout({ group }: { group: GroupData }) {
   const hasGroupPane = useMediaQuery('tablet');
   const hasMembersPane = useMediaQuery('desktop');
+  useEffect(() => registerServiceWorker(), []);
   return (
     <div ref={fitToVisualViewport} className="fixed inset-0 flex">
       <NotificationHandler groupId={group.id} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { MdBlock, MdCheck, MdDeleteOutline, MdLinkOff, MdLock, MdWavingHand } from 'react-icons/md';
 
+import { DeleteDataButton } from '@/components/guest/DeleteDataButton';
 import { NoticePage } from '@/components/layout/NoticePage';
 import { LinkButton } from '@/components/ui/Button';
 import type { SessionEndReason } from '@/services/GuestSessionController';
@@ -31,7 +32,13 @@ function getTextKey(reason: SessionEndReason) {
   }
 }
 
-export function SessionEndNotice({ reason }: { reason: SessionEndReason }) {
+export function SessionEndNotice({
+  groupId,
+  reason,
+}: {
+  groupId: string;
+  reason: SessionEndReason;
+}) {
   const { t } = useTranslation();
   const textKey = getTextKey(reason);
   return (
@@ -41,6 +48,7 @@ export function SessionEndNotice({ reason }: { reason: SessionEndReason }) {
       description={t(`${textKey}.message`)}
     >
       <LinkButton to="/" variant="tonal" label={t('common.membershipEnd.action')} />
+      <DeleteDataButton groupId={groupId} reason={reason} />
     </NoticePage>
   );
 }

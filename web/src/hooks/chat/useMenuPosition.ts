@@ -1,5 +1,5 @@
 import { autoUpdate, flip, offset, shift, useFloating } from '@floating-ui/react';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import type { MenuRequest } from './useMessageActions';
 
@@ -12,7 +12,9 @@ export function useMenuPosition({ row, anchor, variant }: MenuRequest) {
     variant === 'longPress'
       ? [offset(-anchor.height - REACTION_BAR_HEIGHT_PX - GAP_PX)]
       : [offset(GAP_PX), flip({ crossAxis: false, flipAlignment: false })];
+  const [floating, setFloating] = useState<HTMLElement | null>(null);
   const { refs, floatingStyles } = useFloating({
+    elements: { floating },
     placement: row.isOwn ? 'bottom-end' : 'bottom-start',
     transform: false,
     middleware: [...placementMiddleware, shift({ crossAxis: true, padding: GAP_PX })],
@@ -23,5 +25,5 @@ export function useMenuPosition({ row, anchor, variant }: MenuRequest) {
     refs.setPositionReference({ getBoundingClientRect: () => anchor });
   }, [anchor, refs]);
 
-  return { setFloating: refs.setFloating, floatingStyles };
+  return { setFloating, floatingStyles };
 }
