@@ -92,6 +92,12 @@
     @apply bg-primaryContainer transition-none;
   }
 
+  /* Reserves the width of the status and toolbar, so that a new read count rewraps no text. */
+  .message-content {
+    --reserved-width: 96px;
+    max-width: min(66vw, 460px, 100% - var(--reserved-width));
+  }
+
   /* Fills the space beside a message. Where that is narrow, only the menu button remains. */
   .message-toolbar {
     @apply pointer-events-none flex min-w-[34px] flex-1 self-center opacity-0;
@@ -125,6 +131,10 @@
   }
 
   @media (pointer: coarse) {
+    .message-content {
+      --reserved-width: 56px;
+    }
+
     .message-gestures {
       @apply select-none;
       -webkit-touch-callout: none;

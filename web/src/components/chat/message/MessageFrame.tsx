@@ -21,7 +21,7 @@ export function MessageFrame({ isOwn, status, onContextMenu, children }: Message
       <div
         data-message-content
         className={clsx(
-          'flex min-w-0 max-w-[min(66vw,460px)] flex-col gap-[3px]',
+          'message-content flex min-w-0 flex-col gap-[3px]',
           isOwn ? 'items-end' : 'items-start',
         )}
         onContextMenu={onContextMenu}
