@@ -6,15 +6,12 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { App } from './App';
-import { preloadRoute } from './routes';
 import { initializeLanguage } from './services/language';
 
 const RELOAD_DELAY_MS = 3000;
 
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no element with id "root"');
-
-preloadRoute(location.pathname);
 
 const initialLanguage = initializeLanguage();
 const i18n = createI18n(initialLanguage);

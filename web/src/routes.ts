@@ -1,8 +1,6 @@
-import { parseEngawaLink } from '@engawa/core/text/engawaLinks';
 import { lazy, type ComponentType } from 'react';
 
 import InvitePage from './pages/InvitePage';
-import { preloadInviteState } from './services/inviteState';
 
 interface PageRoute {
   path: string;
@@ -18,9 +16,3 @@ export const ROUTES: PageRoute[] = [
   { path: '/operator', Page: lazy(() => import('./pages/OperatorPage')) },
   { path: '/sign-in', Page: lazy(() => import('./pages/SignInPage')) },
 ];
-
-/** Starts the page's requests, so that they run while the string table is downloaded. */
-export function preloadRoute(pathname: string): void {
-  const link = parseEngawaLink(pathname);
-  if (link?.kind === 'invite') preloadInviteState(link.token);
-}

@@ -12,21 +12,18 @@ afterEach(() => {
   localStorage.clear();
 });
 
-function stubNotification(answer: NotificationPermission, { isConstructible = true } = {}) {
-  class FakeNotification extends EventTarget {
-    static permission: NotificationPermission = 'default';
-
-    static async requestPermission() {
-      FakeNotification.permission = answer;
-      return answer;
-    }
-
-    constructor() {
-      super();
-      if (!isConstructible) throw new TypeError('Illegal constructor');
-    }
-  }
-  vi.stubGlobal('Notification', FakeNotification);
+function stubNotification(answer: NotificationPermission, { hasWorker = true } = {}) {
+  const notificationApi = {
+    permission: 'default',
+    requestPermission: async () => (notificationApi.permission = answer),
+  };
+  const registration = { active: { postMessage: vi.fn() } };
+  const serviceWorker = {
+    ready: Promise.resolve(registration),
+    getRegistration: async () => (hasWorker ? registration : undefined),
+  };
+  vi.stubGlobal('Notification', notificationApi);
+  vi.stubGlobal('navigator', { serviceWorker });
 }
 
 const renderRow = () => renderWithProviders(<NotificationsRow groupId="go-club" />);
@@ -61,8 +58,8 @@ test('explains a denied permission', async () => {
   expect(screen.queryByText(/Blocked by this browser/)).not.toBeNull();
 });
 
-test('explains a browser that grants the permission but cannot create a notification', async () => {
-  stubNotification('granted', { isConstructible: false });
+test('explains a browser that grants the permission but has no service worker', async () => {
+  stubNotification('granted', { hasWorker: false });
   renderRow();
 
   await clickSwitch();

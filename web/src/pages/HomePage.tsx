@@ -7,13 +7,16 @@ import { PageLayout } from '@/components/layout/PageLayout';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { InlineAlert } from '@/components/ui/InlineAlert';
 import { useRequest } from '@/hooks/useRequest';
+import { readCachedGroups } from '@/services/cachedGroups';
 import { fetchGuestGroups } from '@/services/guestApi';
 
 export default function HomePage() {
   const { t } = useTranslation();
   const { data, error, refetch } = useRequest(fetchGuestGroups);
+  const cachedGroups = useRequest(readCachedGroups).data;
+  const groups = data?.items ?? cachedGroups ?? [];
 
-  if (!data) {
+  if (!data && groups.length === 0) {
     return (
       <PageLayout title={t('common.appName')}>
         {error && <ErrorAlert title={t('join.home.loadFailed')} error={error} onRetry={refetch} />}
@@ -21,7 +24,7 @@ export default function HomePage() {
       </PageLayout>
     );
   }
-  if (data.items.length === 0) {
+  if (groups.length === 0) {
     return (
       <NoticePage
         icon={MdWavingHand}
@@ -39,7 +42,8 @@ export default function HomePage() {
   return (
     <PageLayout title={t('join.home.title')}>
       <h1 className="mb-4 mt-5 text-headlineLarge tracking-tight">{t('join.home.title')}</h1>
-      <GroupList groups={data.items} />
+      {error && <ErrorAlert error={error} className="mb-4" onRetry={refetch} />}
+      <GroupList groups={groups} />
       <p className="mt-3 text-bodyMedium text-textMuted">{t('join.home.note')}</p>
     </PageLayout>
   );

@@ -13,8 +13,10 @@ export interface GuestCredentials {
   profileId: string;
 }
 
+const KEY_PREFIX = 'engawa.credentials.';
+
 function getStorageKey(groupId: string): string {
-  return `engawa.credentials.${groupId}`;
+  return KEY_PREFIX + groupId;
 }
 
 export function readCredentials(groupId: string): Promise<GuestCredentials | null> {
@@ -22,6 +24,13 @@ export function readCredentials(groupId: string): Promise<GuestCredentials | nul
     .getItem(getStorageKey(groupId))
     .then((value) => JSON.parse(value ?? 'null') as GuestCredentials | null)
     .catch(() => null);
+}
+
+export async function listCredentials(): Promise<GuestCredentials[]> {
+  const groupIds = Object.keys(localStorage)
+    .filter((key) => key.startsWith(KEY_PREFIX))
+    .map((key) => key.slice(KEY_PREFIX.length));
+  return (await Promise.all(groupIds.map(readCredentials))).filter((value) => value !== null);
 }
 
 export function storeCredentials(groupId: string, credentials: GuestCredentials): void {

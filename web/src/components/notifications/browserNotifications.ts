@@ -1,19 +1,32 @@
 import { readStoredValue, removeStoredValue, storeValue } from '@/services/localValues';
 
+import type { NotificationRequest } from '../../../worker/messages';
+
 export type NotificationStatus = 'on' | 'off' | 'denied' | 'unsupported';
 
 export function getNotificationStatus(groupId: string): NotificationStatus {
-  if (!('Notification' in window)) return 'unsupported';
+  if (!('Notification' in window && 'serviceWorker' in navigator)) return 'unsupported';
   if (Notification.permission === 'denied') return 'denied';
   const isSwitchedOn = readStoredValue(`notifications.${groupId}`) !== undefined;
   return isSwitchedOn && Notification.permission === 'granted' ? 'on' : 'off';
 }
 
-/** A later notification with the same `tag` replaces this one, also from another tab. */
-export function showBrowserNotification(title: string, body: string, tag?: string): void {
-  const notification = new Notification(title, { body, tag });
-  notification.addEventListener('click', () => window.focus());
-  window.addEventListener('focus', () => notification.close(), { once: true });
+async function closeNotifications(registration: ServiceWorkerRegistration, tag: string) {
+  for (const notification of await registration.getNotifications({ tag })) notification.close();
+}
+
+/**
+ * The service worker shows it, because Chrome on Android has no `Notification` constructor.
+ * A later notification with the same `tag` replaces this one, also from another tab.
+ */
+export function showBrowserNotification(title: string, body: string, tag: string): void {
+  const request: NotificationRequest = { title, body, tag, url: location.href };
+  void navigator.serviceWorker.ready.then((registration) => {
+    registration.active?.postMessage(request);
+    window.addEventListener('focus', () => void closeNotifications(registration, tag), {
+      once: true,
+    });
+  });
 }
 
 export async function enableNotifications(
@@ -21,12 +34,8 @@ export async function enableNotifications(
   confirmation: { title: string; body: string },
 ): Promise<NotificationStatus> {
   if ((await Notification.requestPermission()) === 'granted') {
-    try {
-      showBrowserNotification(confirmation.title, confirmation.body);
-    } catch {
-      // Chrome on Android grants the permission, but its `Notification` constructor throws.
-      return 'unsupported';
-    }
+    if (!(await navigator.serviceWorker.getRegistration())) return 'unsupported';
+    showBrowserNotification(confirmation.title, confirmation.body, 'confirmation');
     storeValue(`notifications.${groupId}`, 'on');
   }
   return getNotificationStatus(groupId);
