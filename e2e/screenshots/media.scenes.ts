@@ -72,10 +72,10 @@ for (const isApp of [true, false]) {
     const creator = await createGroup(server);
     await sendUnviewableMedia(server, creator);
     const page = await openGroup(creator);
-    await page.getByText(t('media.status.failed')).waitFor();
+    await page.getByText(t('media.status.converting')).waitFor();
     await capture(page, `${prefix}-unviewable`);
 
-    await page.getByText(t('media.status.failed')).click();
+    await getButton(page, t('media.label.photo', { position: 3, total: 3 })).click();
     await getButton(page, t('common.retry')).waitFor();
     await capture(page, `${prefix}-viewer-failed`);
   });

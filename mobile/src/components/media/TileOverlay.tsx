@@ -29,14 +29,16 @@ export function TileOverlay({ attachment, status, isSmall }: TileOverlayProps) {
         ) : (
           <Icon name={status === 'failed' ? 'cloud-off' : 'hide-image'} />
         )}
-        <AppText
-          variant="bodySmall"
-          color={isConverting ? 'textOnFill' : 'textMuted'}
-          numberOfLines={2}
-          className="text-center"
-        >
-          {t(`media.status.${status}`)}
-        </AppText>
+        {!isSmall && (
+          <AppText
+            variant="bodySmall"
+            color={isConverting ? 'textOnFill' : 'textMuted'}
+            numberOfLines={2}
+            className="text-center"
+          >
+            {t(`media.status.${status}`)}
+          </AppText>
+        )}
       </View>
     );
   }

@@ -73,7 +73,7 @@ export function AttachmentTile({
           {status === 'converting' && <Spinner />}
           {status === 'unavailable' && <MdHideImage aria-hidden size={24} />}
           {status === 'failed' && <MdCloudOff aria-hidden size={24} />}
-          <span>{t(`media.status.${status}`)}</span>
+          {!isSmall && <span>{t(`media.status.${status}`)}</span>}
         </span>
       )}
     </button>
