@@ -14,6 +14,9 @@ export class Synchronizer {
   private readonly store: StoreAccess;
   private readonly groups = new Map<string, GroupSynchronizer>();
   private pollTimer?: ReturnType<typeof setInterval>;
+  private lastFetch = Promise.resolve();
+  private queuedFetch?: Promise<void>;
+  private isStopped = false;
 
   constructor(store: StoreAccess) {
     this.store = store;
@@ -26,11 +29,7 @@ export class Synchronizer {
   }
 
   async synchronizeAccount(): Promise<void> {
-    await Promise.all([
-      this.fetchGroupList(),
-      this.fetchBlocks(),
-      this.synchronizeObservedGroups(),
-    ]);
+    await Promise.all([this.fetchLists(), this.synchronizeObservedGroups()]);
   }
 
   /** Polling finds a lost event that no later event reveals as a gap. */
@@ -44,6 +43,7 @@ export class Synchronizer {
   }
 
   stopTimers(): void {
+    this.isStopped = true;
     clearInterval(this.pollTimer);
     this.groups.forEach((group) => group.stopTimers());
   }
@@ -53,14 +53,19 @@ export class Synchronizer {
     await Promise.all(observed.map((group) => group.synchronizeGroup()));
   }
 
-  /** RTK Query would reuse a request in flight, whose response can predate the latest change. */
-  private async fetchBlocks(): Promise<void> {
-    const { dispatch } = this.store;
-    const runningQuery = dispatch(api.util.getRunningQueryThunk('listBlocks', undefined));
-    // A running query is uninitialized when it ends because the client was stopped.
-    if (!runningQuery || !(await runningQuery).isUninitialized) {
-      await dispatch(api.endpoints.listBlocks.initiate(undefined, FETCH_ONCE));
-    }
+  /** Waits for the requests in flight. RTK Query would reuse them, although they can be outdated. */
+  private fetchLists(): Promise<void> {
+    this.queuedFetch ??= this.lastFetch.then(async () => {
+      this.queuedFetch = undefined;
+      if (!this.isStopped) {
+        await Promise.all([
+          this.fetchGroupList(),
+          this.store.dispatch(api.endpoints.listBlocks.initiate(undefined, FETCH_ONCE)),
+        ]);
+      }
+    });
+    this.lastFetch = this.queuedFetch;
+    return this.queuedFetch;
   }
 
   /** A group that is joined or left while the request is in flight keeps its newer state. */
