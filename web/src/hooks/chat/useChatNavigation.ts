@@ -26,7 +26,7 @@ export function useChatNavigation(group: GroupData) {
   const showPage = useCallback(
     (request: PageRequest) =>
       void loadPage(request).then((isLoaded) => {
-        if (isLoaded && request === 'latest') {
+        if (request === 'latest') {
           setScrollTarget('end');
         } else if (isLoaded && typeof request === 'object') {
           setScrollTarget(request.aroundSequence);

@@ -35,7 +35,9 @@ function findTargetIndex(rows: ChatRow[], target: ScrollTarget | null): number {
 
 /** Scrolls to the target, follows new messages while at the end, and pages near either edge. */
 export function useListScroll(chat: ChatNavigation, onVisibleRows: (rows: ChatRow[]) => void) {
-  const { rows, hasOlder, hasNewer, paging, scrollTarget, showPage, clearScrollTarget } = chat;
+  const { rows, hasOlder, paging, scrollTarget, showPage, clearScrollTarget } = chat;
+  // Until a requested latest page arrives, the outbox rows are the end of the list.
+  const hasNewer = chat.hasNewer && paging?.request !== 'latest';
   const scrollerRef = useRef<HTMLDivElement>(null);
   const listRef = useRef<VirtualizerHandle>(null);
   const isFollowingRef = useRef(false);
