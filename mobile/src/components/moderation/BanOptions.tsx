@@ -2,8 +2,8 @@ import type { BanCreate } from '@engawa/core/api/generated';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { InlineAlert } from '@/components/feedback/InlineAlert';
 import { CheckboxRow } from '@/components/lists/CheckboxRow';
+import { AppText } from '@/components/ui/AppText';
 
 const OPTION_NAMES = ['deleteMessages', 'replaceInvite'] as const;
 
@@ -31,7 +31,9 @@ export function BanOptions({ options, isGuest, disabled, onChange }: BanOptionsP
         />
       ))}
       {isGuest && (
-        <InlineAlert tone="neutral" message={t('moderation.ban.guestNote')} className="mt-2" />
+        <AppText variant="bodySmall" weight="medium" className="mt-1">
+          {t('moderation.ban.guestNote')}
+        </AppText>
       )}
     </View>
   );
