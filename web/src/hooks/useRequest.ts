@@ -7,8 +7,8 @@ interface RequestResult<Data> {
 }
 
 /** Loads data for a page that has no Redux store. `fetchData` must have a stable identity. */
-export function useRequest<Data>(fetchData: () => Promise<Data>) {
-  const [result, setResult] = useState<RequestResult<Data>>({});
+export function useRequest<Data>(fetchData: () => Promise<Data>, initialData?: Data) {
+  const [result, setResult] = useState<RequestResult<Data>>({ data: initialData });
   const [refetchCount, setRefetchCount] = useState(0);
 
   useEffect(() => {

@@ -11,7 +11,7 @@ import { InviteSkeleton } from '@/components/join/InviteSkeleton';
 import { JoinView } from '@/components/join/JoinView';
 import { ReturningGuestView } from '@/components/join/ReturningGuestView';
 import { useRequest } from '@/hooks/useRequest';
-import { loadInviteState } from '@/services/inviteState';
+import { getPreloadedInviteState, loadInviteState } from '@/services/inviteState';
 
 function InviteView({ token }: { token: string }) {
   const {
@@ -19,7 +19,10 @@ function InviteView({ token }: { token: string }) {
     error,
     setData,
     refetch,
-  } = useRequest(useCallback(() => loadInviteState(token), [token]));
+  } = useRequest(
+    useCallback(() => loadInviteState(token), [token]),
+    getPreloadedInviteState(token),
+  );
 
   switch (state?.status) {
     case undefined:

@@ -46,18 +46,28 @@ async function fetchInviteState(token: string): Promise<InviteState> {
   return invite.isFull ? { status: 'full' } : { status: 'joinable', invite };
 }
 
-const preloadedStates = new Map<string, Promise<InviteState>>();
+interface InvitePreload {
+  promise: Promise<InviteState>;
+  state?: InviteState;
+}
+
+const preloads = new Map<string, InvitePreload>();
 
 export function preloadInviteState(token: string): void {
-  const statePromise = fetchInviteState(token);
+  const preload: InvitePreload = { promise: fetchInviteState(token) };
   // The page handles a rejection, but may not have mounted when it occurs.
-  statePromise.catch(() => undefined);
-  preloadedStates.set(token, statePromise);
+  preload.promise.then((state) => (preload.state = state)).catch(() => undefined);
+  preloads.set(token, preload);
+}
+
+/** Returns the preloaded state if it has arrived, so that the first render needs no skeleton. */
+export function getPreloadedInviteState(token: string): InviteState | undefined {
+  return preloads.get(token)?.state;
 }
 
 /** Uses a preloaded state once; every later call fetches the current one. */
 export function loadInviteState(token: string): Promise<InviteState> {
-  const statePromise = preloadedStates.get(token) ?? fetchInviteState(token);
-  preloadedStates.delete(token);
+  const statePromise = preloads.get(token)?.promise ?? fetchInviteState(token);
+  preloads.delete(token);
   return statePromise;
 }

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { InlineAlert } from '@/components/ui/InlineAlert';
 import { TextField } from '@/components/ui/TextField';
-import { useJoinForm } from '@/hooks/useJoinForm';
+import { preloadChat, useJoinForm } from '@/hooks/useJoinForm';
 import type { InviteRefusal } from '@/services/inviteState';
 
 function ProfileRecoveryHint() {
@@ -32,7 +32,12 @@ export function JoinForm({ inviteToken, onRefusal }: JoinFormProps) {
   const { t } = useTranslation();
   const form = useJoinForm(inviteToken, onRefusal);
   return (
-    <form noValidate className="mt-6 flex flex-col gap-4" onSubmit={form.submitForm}>
+    <form
+      noValidate
+      className="mt-6 flex flex-col gap-4"
+      onInput={() => void preloadChat()}
+      onSubmit={form.submitForm}
+    >
       <TextField
         label={t('join.form.label')}
         counter={{ fieldName: 'displayName', value: form.fieldProps.value }}
