@@ -70,12 +70,19 @@ test('upload progress covers all files of a message', async () => {
   expect(selectUploadFraction(client.store.getState(), entry)).toBe(0.25);
 });
 
-test('cancelling aborts the request and deletes the files', async () => {
+test('cancelling aborts the request', async () => {
   const { client, request, entry } = await startUpload();
 
   client.store.dispatch(cancelUpload(entry));
 
   expect(request.signal.aborted).toBe(true);
+});
+
+test('cancelling deletes the files', async () => {
+  const { client, entry } = await startUpload();
+
+  client.store.dispatch(cancelUpload(entry));
+
   expect(client.context.mediaFiles.deleteFile).toHaveBeenCalledTimes(2);
 });
 

@@ -1,27 +1,20 @@
 import { addGuest, createGroup } from '@engawa/test-support/clients';
 import { blockMember } from '@engawa/test-support/moderation';
-import { expect, inject, onTestFinished, test, vi } from 'vitest';
+import { expect, inject, test } from 'vitest';
 
 import { selectBlockedIds } from '../src/blocks/blocksSlice';
-import { startTestClient } from './support/testClient';
+import { delayNextResponse, startTestClient } from './support/testClient';
 
 test('a block that is made while the block list is being fetched is not missed', async () => {
   const creator = await createGroup(inject('server'));
   const guest = await addGuest(creator);
   const { store, context } = await startTestClient(creator);
   await context.synchronizer.synchronizeAccount();
-  const originalFetch = globalThis.fetch;
-  const fetchSpy = vi.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
-    const response = await originalFetch(url, options);
-    if (String(url).endsWith('/blocks')) {
-      fetchSpy.mockRestore();
-      await blockMember(creator, guest);
-      // The synchronization that `block:update` starts, before the outdated response arrives.
-      void context.synchronizer.synchronizeAccount();
-    }
-    return response;
+  delayNextResponse(/\/blocks$/, async () => {
+    await blockMember(creator, guest);
+    // The synchronization that `block:update` starts, before the outdated response arrives.
+    void context.synchronizer.synchronizeAccount();
   });
-  onTestFinished(() => fetchSpy.mockRestore());
   context.connection.closeSocket();
 
   await context.synchronizer.synchronizeAccount();

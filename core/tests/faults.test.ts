@@ -1,4 +1,5 @@
-import { addMember, callApi, createGroup, sendMessage } from '@engawa/test-support/clients';
+import { addMember, createGroup, sendMessage } from '@engawa/test-support/clients';
+import { banMember } from '@engawa/test-support/moderation';
 import { waitUntil } from '@engawa/test-support/polling';
 import { beforeAll, expect, test } from 'vitest';
 
@@ -52,7 +53,7 @@ function createSender(client: TestClient) {
   return { client, bodies, retriedBodies, queueMessages, waitForOutboxSize };
 }
 
-async function cutConnections(clients: TestClient[]): Promise<void> {
+async function interruptConnections(clients: TestClient[]): Promise<void> {
   clients.forEach((client) => client.network.setMode('responses-dropped'));
   // One request takes long enough for the sends in flight to lose their acknowledgements.
   await fetchHistory(clients[0].member);
@@ -66,7 +67,7 @@ test('crashes lose, duplicate and reorder no message', { timeout: 900_000 }, asy
     cluster.servers[0].restartProcess,
     cluster.redis.restartProcess,
     cluster.postgres.restartProcess,
-    () => cutConnections(groups.flat()),
+    () => interruptConnections(groups.flat()),
   ];
   const batchSize = MESSAGE_COUNT / senders.length / (faults.length + 1);
   const sendBatch = () => Promise.all(senders.map((sender) => sender.queueMessages(batchSize)));
@@ -83,7 +84,7 @@ test('crashes lose, duplicate and reorder no message', { timeout: 900_000 }, asy
     const storedBodies = history
       .filter((message) => message.senderProfileId === client.member.profileId)
       .map((message) => message.body);
-    // A message that shows "Not sent" lets later ones pass.
+    // A message that shows "Not sent" does not block later ones.
     const isOrdered = (body: string) => !retriedBodies.has(body);
     expect([...storedBodies].sort()).toEqual([...bodies].sort());
     expect(storedBodies.filter(isOrdered)).toEqual(bodies.filter(isOrdered));
@@ -92,18 +93,17 @@ test('crashes lose, duplicate and reorder no message', { timeout: 900_000 }, asy
 });
 
 test('a member who is banned while Redis is down receives nothing more', async () => {
-  const [creator, banned, , bystander] = await startGroupClients();
-  const { groupId, profileId } = banned.member;
+  const [creator, banned, , sender] = await startGroupClients();
   const receivedMessages = [];
   banned.context.connection.subscribeToEvent('message:new', (message) => {
     receivedMessages.push(message);
   });
   await cluster.redis.killProcess();
 
-  await callApi(creator.member, 'POST', `/groups/${groupId}/members/${profileId}/ban`, {});
-  await sendMessage(bystander.member, 'after the ban');
+  await banMember(creator.member, banned.member);
+  await sendMessage(sender.member, 'after the ban');
 
-  await waitUntil(() => bystander.getBodies().includes('after the ban'));
+  await waitUntil(() => sender.getBodies().includes('after the ban'));
   await banned.synchronizer.synchronizeGroup();
   expect(receivedMessages).toEqual([]);
   expect(banned.getChat()).toBeUndefined();

@@ -8,6 +8,7 @@ import { retryMessage } from '../src/outbox/outboxSlice';
 import { fetchBodies, startTestClient } from './support/testClient';
 
 const server = inject('server');
+const OVERSIZED_BODY = 'x'.repeat(LIMITS.messageBodyLength + 1);
 
 afterEach(() => vi.useRealTimers());
 
@@ -69,16 +70,22 @@ test('another account on the same device does not load the outbox', async () => 
   expect(second.getOutbox()).toEqual([]);
 });
 
-test('a refused message fails at once and does not block the next one', async () => {
+test('a refused message fails at its first attempt', async () => {
   const client = await startTestClient(await createGroup(server));
 
-  client.queueMessage('x'.repeat(LIMITS.messageBodyLength + 1));
-  client.queueMessage('next');
+  client.queueMessage(OVERSIZED_BODY);
+  const failedEntry = await waitUntil(() => client.getOutbox().find((entry) => entry.error));
 
+  expect(failedEntry).toMatchObject({ failureCount: 1, error: { code: 'validation_failed' } });
+});
+
+test('a refused message does not block the next one', async () => {
+  const client = await startTestClient(await createGroup(server));
+
+  client.queueMessage(OVERSIZED_BODY);
+  client.queueMessage('next');
   await waitUntil(() => client.getOutbox().length === 1);
-  expect(client.getOutbox()).toMatchObject([
-    { failureCount: 1, error: { code: 'validation_failed' } },
-  ]);
+
   expect(client.getBodies()).toEqual(['next']);
 });
 

@@ -6,12 +6,13 @@ import {
   sendEvent,
   sendMessage,
 } from '@engawa/test-support/clients';
+import { banMember } from '@engawa/test-support/moderation';
 import { waitUntil } from '@engawa/test-support/polling';
 import { executeSql } from '@engawa/test-support/server';
 import { expect, inject, test } from 'vitest';
 
 import { selectMembershipEndReason } from '../src/groups/groupsSlice';
-import { startTestClient } from './support/testClient';
+import { delayNextResponse, startTestClient } from './support/testClient';
 
 const server = inject('server');
 const POLL_OPTIONS = { timeout: 20_000 };
@@ -68,9 +69,9 @@ test('a new guest is counted', async () => {
 
 test('a ban made while the client was offline drops the cached messages', async () => {
   const { creator, client } = await startMemberClient();
-  const { groupId, profileId } = client.member;
+  const { groupId } = client.member;
   await client.disconnectNetwork();
-  await callApi(creator, 'POST', `/groups/${groupId}/members/${profileId}/ban`, {});
+  await banMember(creator, client.member);
 
   await client.reconnectNetwork();
 
@@ -78,6 +79,18 @@ test('a ban made while the client was offline drops the cached messages', async 
     .poll(() => selectMembershipEndReason(client.store.getState(), groupId), POLL_OPTIONS)
     .toBe('banned');
   expect(client.getChat()).toBeUndefined();
+});
+
+test('a response that was in flight during a ban does not restore the group', async () => {
+  const { creator, client } = await startMemberClient();
+  delayNextResponse(/\/changes\?/, async () => {
+    await banMember(creator, client.member);
+    await waitUntil(() => !client.getGroup());
+  });
+
+  await client.synchronizer.synchronizeGroup();
+
+  expect(client.getGroup()).toBeUndefined();
 });
 
 test('a server that was restored from a backup replaces the cache', async () => {

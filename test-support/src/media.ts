@@ -13,7 +13,7 @@ import type {
 } from '@engawa/core/api/generated';
 
 import { callApi, type Member, sendMessage } from './clients';
-import { getServerDirectory } from './server';
+import { getServerDirectory, PYTHON_PATH } from './server';
 
 const temporaryDirectories: string[] = [];
 process.once('exit', () =>
@@ -25,11 +25,9 @@ async function generateFile(command: string, fileName: string, args: string[]): 
   const directory = mkdtempSync(path.join(tmpdir(), 'engawa-media-'));
   temporaryDirectories.push(directory);
   const filePath = path.join(directory, fileName);
-  await promisify(execFile)(
-    '.venv/bin/python',
-    ['-m', 'dev.sample_media', command, filePath, ...args],
-    { cwd: getServerDirectory() },
-  );
+  await promisify(execFile)(PYTHON_PATH, ['-m', 'dev.sample_media', command, filePath, ...args], {
+    cwd: getServerDirectory(),
+  });
   return filePath;
 }
 

@@ -2,11 +2,11 @@ import { expect, test } from 'vitest';
 
 import { BUNDLED_TABLES } from '../i18n/bundledTables';
 import { createI18n } from '../i18n/createI18n';
-import { buildMessage, buildProfile } from '../tests/factories';
+import { buildMessage, buildOwnProfile, buildProfile } from '../tests/factories';
 import { getGroupPreview, type PreviewSources } from './preview';
 
 const { t } = createI18n('en', BUNDLED_TABLES);
-const currentProfile = { ...buildProfile({ id: 'ken' }), lastReadSequence: 0, isMuted: false };
+const currentProfile = buildOwnProfile({ id: 'ken' });
 const sender = buildProfile({ id: 'mia', displayName: 'Mia' });
 const draft = { body: '', replyTo: null, attachments: [] };
 const group = {

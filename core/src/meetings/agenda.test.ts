@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { buildGroup, buildMeeting } from '../tests/factories';
 import { buildAgenda } from './agenda';
-import { buildGroup, buildMeeting } from './tests/builders';
 
 const NOW = Date.parse('2027-04-08T12:00');
 

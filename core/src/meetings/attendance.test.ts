@@ -2,13 +2,13 @@ import { expect, test } from 'vitest';
 
 import { BUNDLED_TABLES } from '../i18n/bundledTables';
 import { createI18n } from '../i18n/createI18n';
+import { buildMeeting, buildProfile } from '../tests/factories';
 import { applyRsvp, buildAttendance, formatAnswerCounts } from './attendance';
-import { buildMeeting, buildProfile } from './tests/builders';
 
 const { t } = createI18n('en', BUNDLED_TABLES);
-const ken = buildProfile('Ken');
-const mia = buildProfile('Mia');
-const tom = buildProfile('Tom');
+const ken = buildProfile({ id: 'ken' });
+const mia = buildProfile({ id: 'mia' });
+const tom = buildProfile({ id: 'tom' });
 const meeting = buildMeeting({
   rsvps: [
     { profileId: ken.id, answer: 'going' },

@@ -2,8 +2,8 @@ import { beforeEach, expect, test, vi } from 'vitest';
 
 import { BUNDLED_TABLES } from '../i18n/bundledTables';
 import { createI18n } from '../i18n/createI18n';
+import { buildMeeting } from '../tests/factories';
 import { buildFormValues, buildMeetingUpdate, getScheduleRules } from './meetingForm';
-import { buildMeeting } from './tests/builders';
 
 const NOW = Date.parse('2027-04-08T19:42+02:00');
 const { validate } = getScheduleRules(createI18n('en', BUNDLED_TABLES).t, NOW);

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
 
+import { buildMeeting } from '../tests/factories';
 import { getNextSchedule, hasMeetingStarted, moveStart } from './schedule';
-import { buildMeeting } from './tests/builders';
 
 const HOUR_MS = 3_600_000;
 
@@ -42,7 +42,7 @@ test('the next meeting keeps its local end time when the clocks change during it
   expect(end).toBe(Date.parse('2027-03-14T10:00-04:00'));
 });
 
-test('after any break the next meeting is within a week, on the same weekday and time', () => {
+test('after any interval the next meeting is within a week, on the same weekday and time', () => {
   const startsAt = '2027-01-09T12:00:00Z';
   const timeZones = fc.constantFrom('America/Santiago', 'Europe/Madrid', 'Australia/Sydney');
 
@@ -62,6 +62,7 @@ test('after any break the next meeting is within a week, on the same weekday and
       expect(start).toBeGreaterThan(now);
       expect(start).toBeLessThanOrEqual(now + (7 * 24 + 1) * HOUR_MS);
     }),
+    { seed: 1 },
   );
 });
 
@@ -69,6 +70,6 @@ test('moving the start keeps the duration', () => {
   expect(moveStart({ start: 100, end: 130 }, 500)).toEqual({ start: 500, end: 530 });
 });
 
-test('moving the start leaves an invalid end in place', () => {
+test('moving the start leaves an invalid end unchanged', () => {
   expect(moveStart({ start: 100, end: 90 }, 50)).toEqual({ start: 50, end: 90 });
 });

@@ -2,11 +2,13 @@
 import { act, renderHook } from '@testing-library/react';
 import { expect, test } from 'vitest';
 
-import { buildProfile } from './tests/builders';
+import { buildProfile } from '../tests/factories';
 import { useMemberPages } from './useMemberPages';
 
 function renderPages(memberCount: number) {
-  const members = Array.from({ length: memberCount }, (_, index) => buildProfile(String(index)));
+  const members = Array.from({ length: memberCount }, (_, index) =>
+    buildProfile({ id: String(index) }),
+  );
   return renderHook(() => useMemberPages(members)).result;
 }
 

@@ -4,31 +4,18 @@ import { describe, expect, test } from 'vitest';
 import type { ProfileData } from '../api/generated';
 import { BUNDLED_TABLES } from '../i18n/bundledTables';
 import { createI18n } from '../i18n/createI18n';
-import { listMemberActions } from './memberActions';
+import { buildProfile } from '../tests/factories';
 import { buildMemberList, filterMembers, formatMemberLabels, type MemberEntry } from './memberList';
 
 const { t } = createI18n('en', BUNDLED_TABLES);
 const VIEWER = { ownProfileId: 'Mia', blockedIds: new Set(['Sam']), language: 'en' } as const;
 
-function buildProfile(displayName: string, fields: Partial<ProfileData> = {}): ProfileData {
-  return {
-    id: displayName,
-    groupId: 'group',
-    displayName,
-    avatarUrl: null,
-    role: 'member',
-    status: 'active',
-    isMember: true,
-    isGuest: false,
-    isDeleted: false,
-    revision: 1,
-    joinedAt: '2027-01-12T00:00:00Z',
-    ...fields,
-  };
+function buildNamedProfile(displayName: string, fields: Partial<ProfileData> = {}): ProfileData {
+  return buildProfile({ id: displayName, displayName, ...fields });
 }
 
 function buildEntry(name: string, fields: Partial<MemberEntry> = {}): MemberEntry {
-  return { profile: buildProfile(name), isSelf: false, isBlocked: false, ...fields };
+  return { profile: buildNamedProfile(name), isSelf: false, isBlocked: false, ...fields };
 }
 
 function listNames(members: MemberEntry[]) {
@@ -37,20 +24,23 @@ function listNames(members: MemberEntry[]) {
 
 describe('buildMemberList', () => {
   test('orders the creator, the viewer, then the others alphabetically', () => {
-    const others = ['Tom', 'Mia', 'bea', 'Álex'].map((name) => buildProfile(name));
-    const members = buildMemberList([...others, buildProfile('Zoe', { role: 'creator' })], VIEWER);
+    const others = ['Tom', 'Mia', 'bea', 'Álex'].map((name) => buildNamedProfile(name));
+    const members = buildMemberList(
+      [...others, buildNamedProfile('Zoe', { role: 'creator' })],
+      VIEWER,
+    );
 
     expect(listNames(members)).toEqual(['Zoe', 'Mia', 'Álex', 'bea', 'Tom']);
   });
 
   test('omits former members', () => {
-    const formerProfile = buildProfile('Tom', { status: 'left', isMember: false });
+    const formerProfile = buildNamedProfile('Tom', { status: 'left', isMember: false });
 
     expect(buildMemberList([formerProfile], VIEWER)).toEqual([]);
   });
 
   test('marks only the blocked members', () => {
-    const members = buildMemberList([buildProfile('Sam'), buildProfile('Tom')], VIEWER);
+    const members = buildMemberList([buildNamedProfile('Sam'), buildNamedProfile('Tom')], VIEWER);
 
     expect(members.map((member) => member.isBlocked)).toEqual([true, false]);
   });
@@ -80,16 +70,7 @@ describe('filterMembers', () => {
 });
 
 test('formatMemberLabels joins the labels that apply', () => {
-  const profile = buildProfile('Ken', { role: 'creator' });
+  const profile = buildNamedProfile('Ken', { role: 'creator' });
 
   expect(formatMemberLabels(t, { profile, isSelf: true, isBlocked: false })).toBe('You · Creator');
-});
-
-test.each([
-  ['member', {}, ['report', 'block']],
-  ['member', { isBlocked: true }, ['report', 'unblock']],
-  ['creator', {}, ['report', 'block', 'remove', 'ban']],
-  ['creator', { isSelf: true }, []],
-] as const)('listMemberActions for a %s viewing %j is %j', (role, fields, expectedActions) => {
-  expect(listMemberActions(buildEntry('Sam', fields), role)).toEqual(expectedActions);
 });

@@ -4,7 +4,7 @@ import type { AttachmentData } from '../api/generated';
 import { BUNDLED_TABLES } from '../i18n/bundledTables';
 import { createI18n } from '../i18n/createI18n';
 import { createDateFormats } from '../i18n/dateFormats';
-import { buildGroup, buildMeeting, buildProfile } from '../meetings/tests/builders';
+import { buildGroup, buildMeeting, buildOwnProfile, buildProfile } from '../tests/factories';
 import {
   buildMeetingNotification,
   buildMessageNotification,
@@ -17,10 +17,10 @@ const context: NotificationContext = {
   t: i18n.t,
   formats: createDateFormats(i18n, 'en', '2027-04-08T12:00'),
   group: buildGroup(),
-  author: buildProfile('Ken'),
+  author: buildProfile({ id: 'ken', displayName: 'Ken' }),
   blockedIds: new Set(),
 };
-const mutedGroup = buildGroup({ currentProfile: buildProfile('Mia', { isMuted: true }) });
+const mutedGroup = buildGroup({ currentProfile: buildOwnProfile({ isMuted: true }) });
 const message = { body: '<b>{{name}}</b> & more', attachments: [] };
 
 test('a message notification has the group, the sender and the text as written', () => {
@@ -42,7 +42,7 @@ test.each(['photo', 'video'])('describes a %s without text', (kind) => {
 
 test.each<[string, Partial<NotificationContext>]>([
   ['the own profile', { author: context.group.currentProfile }],
-  ['a blocked author', { blockedIds: new Set(['Ken']) }],
+  ['a blocked author', { blockedIds: new Set(['ken']) }],
   ['a muted group', { group: mutedGroup }],
 ])('builds no notification for %s', (_description, fields) => {
   const suppressedContext = { ...context, ...fields };

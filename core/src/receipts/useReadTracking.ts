@@ -29,10 +29,10 @@ function refreshReadCounts(groupId: string, visibleRows: ChatRow[]): AppThunk {
     const sequences = messages.map((message) => message.sequence);
     const visibleIndex = sequences.indexOf(Math.max(...visibleRows.map(getRowSequence)));
     // The server returns one batch, which ends at `lastSequence`. Centre it on the visible rows.
-    const centredEnd =
+    const centeredLastSequence =
       visibleIndex < 0 ? undefined : sequences[visibleIndex + LIMITS.receiptBatchSize / 2];
     const firstSequence = sequences[0];
-    const lastSequence = centredEnd ?? sequences.at(-1);
+    const lastSequence = centeredLastSequence ?? sequences.at(-1);
     if (firstSequence && lastSequence) {
       const query = { groupId, firstSequence, lastSequence };
       void dispatch(api.endpoints.listReadCounts.initiate(query, FETCH_ONCE));

@@ -3,7 +3,7 @@ import { isTransientError, toAppError } from '../api/errors';
 import { api } from '../api/generated';
 import { receivePage, selectChat, setSyncError } from '../chat/chatsSlice';
 import { buildHistoryQuery, type PageRequest } from '../chat/messageWindow';
-import { selectGroup } from '../groups/groupsSlice';
+import { selectGroup, selectMembershipEndReason } from '../groups/groupsSlice';
 import { recomputeSummary, summarizeChange } from '../groups/summary';
 import { selectIsOnline } from '../realtime/connectionSlice';
 import type { StoreAccess } from '../store/reducer';
@@ -17,7 +17,8 @@ const MAX_REPLAYED_REVISIONS = 1000;
  * Keeps one group's cache equal to the server, although events can be lost, repeated or reordered.
  *
  * Changes are applied strictly in revision order. Requests run one at a time, and changes wait
- * while one is in flight, so a response never overwrites or misses a newer event.
+ * while one is in flight, so a response never overwrites or misses a newer event. A response that
+ * was in flight when the membership ended is discarded.
  */
 export class GroupSynchronizer {
   /** The number of mounted screens that show the group. */
@@ -100,6 +101,10 @@ export class GroupSynchronizer {
     return selectChat(this.store.getState(), this.groupId);
   }
 
+  private hasMembershipEnded(): boolean {
+    return selectMembershipEndReason(this.store.getState(), this.groupId) !== undefined;
+  }
+
   private enqueueRequest(sendRequest: () => Promise<void>): Promise<void> {
     this.pendingRequestCount += 1;
     const request = this.lastRequest.then(sendRequest, sendRequest).finally(() => {
@@ -114,12 +119,15 @@ export class GroupSynchronizer {
     const { dispatch } = this.store;
     const { getGroup, listMembers, listMessages } = api.endpoints;
     const query = { groupId: this.groupId };
+    const isRejoining = this.hasMembershipEnded();
     const group = await dispatch(getGroup.initiate(query, FETCH_ONCE)).unwrap();
     const [members, page] = await Promise.all([
       dispatch(listMembers.initiate(query, FETCH_ONCE)).unwrap(),
       dispatch(listMessages.initiate(query, FETCH_ONCE)).unwrap(),
     ]);
-    dispatch(receiveSnapshot({ group, profiles: members.items, page }));
+    if (isRejoining || !this.hasMembershipEnded()) {
+      dispatch(receiveSnapshot({ group, profiles: members.items, page }));
+    }
   }
 
   private async fetchChanges(): Promise<void> {
@@ -131,6 +139,9 @@ export class GroupSynchronizer {
     const changes = await this.store
       .dispatch(api.endpoints.listChanges.initiate(query, FETCH_ONCE))
       .unwrap();
+    if (this.hasMembershipEnded()) {
+      return;
+    }
     // The count is negative after the server is restored from a backup.
     const missedCount = changes.group.revision - chat.revision;
     if (missedCount < 0 || missedCount > MAX_REPLAYED_REVISIONS) {

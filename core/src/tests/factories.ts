@@ -1,4 +1,10 @@
-import type { MessageData, ProfileData } from '../api/generated';
+import type {
+  GroupData,
+  MeetingData,
+  MessageData,
+  OwnProfileData,
+  ProfileData,
+} from '../api/generated';
 
 const CREATED_AT = '2027-04-08T10:00:00Z';
 
@@ -19,6 +25,10 @@ export function buildProfile(fields: Partial<ProfileData> = {}): ProfileData {
   };
 }
 
+export function buildOwnProfile(fields: Partial<OwnProfileData> = {}): OwnProfileData {
+  return { ...buildProfile(), lastReadSequence: 0, isMuted: false, ...fields };
+}
+
 export function buildMessage(sequence: number, fields: Partial<MessageData> = {}): MessageData {
   return {
     id: `message-${sequence}`,
@@ -35,6 +45,40 @@ export function buildMessage(sequence: number, fields: Partial<MessageData> = {}
     createdAt: CREATED_AT,
     editedAt: null,
     deletedAt: null,
+    ...fields,
+  };
+}
+
+export function buildMeeting(fields: Partial<MeetingData> = {}): MeetingData {
+  return {
+    id: 'meeting',
+    groupId: 'group',
+    revision: 1,
+    title: 'Spring ladder',
+    startsAt: '2027-04-10T05:00:00Z',
+    endsAt: null,
+    timeZone: 'Asia/Tokyo',
+    place: null,
+    note: null,
+    rsvps: [],
+    ...fields,
+  };
+}
+
+export function buildGroup(fields: Partial<GroupData> = {}): GroupData {
+  return {
+    id: 'group',
+    name: 'Go Club',
+    description: null,
+    revision: 1,
+    memberCount: 2,
+    isReadOnly: false,
+    createdAt: CREATED_AT,
+    currentProfile: buildOwnProfile(),
+    lastMessage: null,
+    lastMessageSender: null,
+    unreadCount: 0,
+    meeting: null,
     ...fields,
   };
 }

@@ -82,6 +82,20 @@ export async function startTestClient(
 
 export type TestClient = Awaited<ReturnType<typeof startTestClient>>;
 
+/** Runs `operation` after the server answers the next matching request, before the client reads it. */
+export function delayNextResponse(urlPattern: RegExp, operation: () => Promise<unknown>): void {
+  const originalFetch = globalThis.fetch;
+  const fetchSpy = vi.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    const response = await originalFetch(url, options);
+    if (urlPattern.test(String(url))) {
+      fetchSpy.mockRestore();
+      await operation();
+    }
+    return response;
+  });
+  onTestFinished(() => fetchSpy.mockRestore());
+}
+
 /** Returns every message of the group from the server, oldest first. */
 export async function fetchHistory(member: Member): Promise<MessageData[]> {
   const messages: MessageData[] = [];
