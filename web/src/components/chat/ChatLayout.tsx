@@ -1,5 +1,5 @@
 import type { GroupData } from '@engawa/core/api/generated';
-import { lazy, Suspense, useEffect } from 'react';
+import { lazy, useEffect } from 'react';
 
 import { NotificationHandler } from '@/components/notifications/NotificationHandler';
 import { useMediaQuery } from '@/hooks/useMediaQuery';
@@ -7,6 +7,7 @@ import { registerServiceWorker } from '@/services/serviceWorker';
 import { fitToVisualViewport } from '@/utils/visualViewport';
 
 import { ChatPane } from './ChatPane';
+import { LazyDialogBoundary } from './LazyDialogBoundary';
 
 const GroupPane = lazy(() => import('@/components/group/GroupPane'));
 const MembersPane = lazy(() => import('@/components/group/MembersPane'));
@@ -20,17 +21,17 @@ export function ChatLayout({ group }: { group: GroupData }) {
       <NotificationHandler groupId={group.id} />
       {hasGroupPane && (
         <div className="w-[340px] shrink-0 border-e bg-backgroundGrouped">
-          <Suspense>
+          <LazyDialogBoundary>
             <GroupPane group={group} />
-          </Suspense>
+          </LazyDialogBoundary>
         </div>
       )}
       <ChatPane group={group} />
       {hasMembersPane && (
         <div className="w-[264px] shrink-0 border-s">
-          <Suspense>
+          <LazyDialogBoundary>
             <MembersPane group={group} />
-          </Suspense>
+          </LazyDialogBoundary>
         </div>
       )}
     </div>

@@ -31,7 +31,11 @@ export function ChatPane({ group }: { group: GroupData }) {
       <main className="flex min-w-0 flex-1 flex-col">
         <ChatTopBar group={group} />
         <ChatBanners groupId={group.id} />
-        <AttachmentDropZone groupId={group.id} className="flex min-h-0 flex-1 flex-col">
+        <AttachmentDropZone
+          groupId={group.id}
+          isDisabled={group.isReadOnly}
+          className="flex min-h-0 flex-1 flex-col"
+        >
           <div className="min-h-0 flex-1 overflow-hidden">
             <MediaViewerProvider groupId={group.id}>{renderMessages()}</MediaViewerProvider>
           </div>

@@ -5,17 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '@/components/ui/Snackbar';
 
 interface LazyDialogBoundaryProps {
-  onClose: () => void;
+  /** Unmounts a dialog that failed to load. */
+  onClose?: () => void;
   children: ReactNode;
 }
 
-/** Keeps the chat usable when a dialog's code cannot be downloaded. Mount it with the dialog. */
+/** Keeps the chat usable when the code of a dialog or pane cannot be downloaded. */
 export function LazyDialogBoundary({ onClose, children }: LazyDialogBoundaryProps) {
   const { t } = useTranslation();
   const { showSnackbar } = useSnackbar();
 
   function reportFailure() {
-    onClose();
+    onClose?.();
     // Only a reload retries a failed import.
     const action = { label: t('common.renderError.action'), onClick: () => location.reload() };
     showSnackbar({ message: t('webChat.downloadFailed'), isError: true, action });

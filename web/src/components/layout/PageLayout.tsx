@@ -5,7 +5,7 @@ import { LegalLinks } from './LegalLinks';
 import { Logo } from './Logo';
 
 interface PageLayoutProps {
-  /** The document title. */
+  /** The document title, which can be a group's name. */
   title: string;
   footer?: ReactNode;
   children: ReactNode;
@@ -15,7 +15,7 @@ interface PageLayoutProps {
 export function PageLayout({ title, footer = <LegalLinks />, children }: PageLayoutProps) {
   return (
     <div className="mx-auto box-content flex min-h-dvh max-w-form flex-col px-5">
-      <title>{title}</title>
+      <title translate="no">{title}</title>
       <header className="flex min-h-[60px] items-center justify-between gap-3 tablet:mt-8">
         <Logo />
         <LanguageSwitcher />

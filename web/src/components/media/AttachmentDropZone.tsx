@@ -7,6 +7,7 @@ import { useAddFiles } from './useAddFiles';
 
 interface AttachmentDropZoneProps {
   groupId: string;
+  isDisabled: boolean;
   className?: string;
   children: ReactNode;
 }
@@ -16,7 +17,12 @@ function hasFiles(event: DragEvent): boolean {
 }
 
 /** Adds the files that are dropped on `children`, or pasted inside them, to the group's draft. */
-export function AttachmentDropZone({ groupId, className, children }: AttachmentDropZoneProps) {
+export function AttachmentDropZone({
+  groupId,
+  isDisabled,
+  className,
+  children,
+}: AttachmentDropZoneProps) {
   const { t } = useTranslation();
   const addFiles = useAddFiles(groupId);
   const [isDragging, setIsDragging] = useState(false);
@@ -24,7 +30,8 @@ export function AttachmentDropZone({ groupId, className, children }: AttachmentD
   function handleDragOver(event: DragEvent) {
     if (!hasFiles(event)) return;
     event.preventDefault();
-    setIsDragging(true);
+    if (isDisabled) event.dataTransfer.dropEffect = 'none';
+    setIsDragging(!isDisabled);
   }
 
   function handleDrop(event: DragEvent) {
@@ -38,7 +45,7 @@ export function AttachmentDropZone({ groupId, className, children }: AttachmentD
     const { files, types } = event.clipboardData;
     // Office programs copy text together with a picture of it.
     const isRichText = types.includes('text/plain') && types.includes('text/html');
-    if (files.length === 0 || isRichText) return;
+    if (isDisabled || files.length === 0 || isRichText) return;
     event.preventDefault();
     addFiles([...files]);
   }

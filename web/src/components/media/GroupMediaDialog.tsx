@@ -5,7 +5,13 @@ import { Modal } from '@/components/ui/Modal';
 import { GroupMediaList } from './GroupMediaList';
 import { MediaViewerProvider } from './MediaViewerProvider';
 
-export function GroupMediaDialog({ groupId, onClose }: { groupId: string; onClose: () => void }) {
+export default function GroupMediaDialog({
+  groupId,
+  onClose,
+}: {
+  groupId: string;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   return (
     <MediaViewerProvider groupId={groupId}>

@@ -5,9 +5,7 @@ import { MdChevronRight, MdPhotoLibrary } from 'react-icons/md';
 import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 import { ListItem } from '@/components/ui/ListItem';
 
-const GroupMediaDialog = lazy(async () => ({
-  default: (await import('./GroupMediaDialog')).GroupMediaDialog,
-}));
+const GroupMediaDialog = lazy(() => import('./GroupMediaDialog'));
 
 export function GroupMediaRow({ groupId }: { groupId: string }) {
   const { t } = useTranslation();

@@ -5,9 +5,7 @@ import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 
 import { MediaViewerContext } from './MediaViewerContext';
 
-const MediaViewer = lazy(async () => ({
-  default: (await import('./viewer/MediaViewer')).MediaViewer,
-}));
+const MediaViewer = lazy(() => import('./viewer/MediaViewer'));
 
 /** Hosts the viewer outside `children`, where a virtualized list can unmount the clicked row. */
 export function MediaViewerProvider({

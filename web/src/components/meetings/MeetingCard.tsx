@@ -18,7 +18,7 @@ function PlannedMeetingCard({ group, meeting }: { group: GroupData; meeting: Mee
   const { t } = useTranslation();
   const { dialog, openDialog } = useMeetingDialog(group.id);
   const rsvp = useRsvp(group, meeting);
-  const mayAttend = !rsvp.hasStarted && (rsvp.answer === 'going' || rsvp.answer === 'maybe');
+  const hasCalendarLink = !rsvp.hasStarted && (rsvp.answer === 'going' || rsvp.answer === 'maybe');
 
   return (
     <>
@@ -26,7 +26,7 @@ function PlannedMeetingCard({ group, meeting }: { group: GroupData; meeting: Mee
         <div className="flex flex-col gap-3.5 p-3.5">
           <MeetingDetails meeting={meeting} isPast={rsvp.hasStarted} />
           <RsvpSelector rsvp={rsvp} />
-          {mayAttend && <CalendarLink groupId={group.id} />}
+          {hasCalendarLink && <CalendarLink groupId={group.id} />}
         </div>
         <ListItem
           title={formatAnswerCounts(t, rsvp.attendance)}

@@ -1,11 +1,11 @@
 import type { MeetingData } from '@engawa/core/api/generated';
 import { useDateFormats } from '@engawa/core/i18n/useDateFormats';
-import { splitLinks } from '@engawa/core/text/links';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { MdNotes, MdPlace, MdPublic, MdSchedule } from 'react-icons/md';
 
+import { TextWithLinks } from '@/components/ui/TextWithLinks';
 import { TONE_CLASSES } from '@/components/ui/tones';
 import { UserText } from '@/components/ui/UserText';
 
@@ -32,22 +32,6 @@ function DetailRow({ icon: Icon, children }: { icon: IconType; children: ReactNo
       <Icon aria-hidden size={20} className="text-textMuted" />
       <p className="min-w-0 whitespace-pre-wrap">{children}</p>
     </div>
-  );
-}
-
-function TextWithLinks({ content }: { content: string }) {
-  return (
-    <UserText>
-      {splitLinks(content).map(({ text, isLink }, index) =>
-        isLink ? (
-          <a key={index} href={text} target="_blank" rel="noreferrer" className="text-link">
-            {text}
-          </a>
-        ) : (
-          text
-        ),
-      )}
-    </UserText>
   );
 }
 

@@ -33,7 +33,13 @@ function MeetingContent({ group, meeting }: { group: GroupData; meeting: Meeting
   );
 }
 
-export function MeetingDialog({ groupId, onClose }: { groupId: string; onClose: () => void }) {
+export default function MeetingDialog({
+  groupId,
+  onClose,
+}: {
+  groupId: string;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const group = useAppSelector((state) => selectGroup(state, groupId));
   const isPast = !useUpcomingMeeting(groupId) && Boolean(group?.meeting);

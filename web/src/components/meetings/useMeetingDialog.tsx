@@ -2,9 +2,7 @@ import { lazy, useState } from 'react';
 
 import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 
-const MeetingDialog = lazy(async () => ({
-  default: (await import('./MeetingDialog')).MeetingDialog,
-}));
+const MeetingDialog = lazy(() => import('./MeetingDialog'));
 
 export function useMeetingDialog(groupId: string) {
   const [isOpen, setIsOpen] = useState(false);

@@ -23,7 +23,8 @@ export default function BlockDialog({ profile, onClose }: BlockDialogProps) {
 
   async function confirmBlock() {
     if (await applyAction()) {
-      showSnackbar({ message: t('moderation.block.done', { name }) });
+      const message = <TextWithName markup={t('moderation.block.done', NAME_TAG)} name={name} />;
+      showSnackbar({ message });
       onClose();
     }
   }

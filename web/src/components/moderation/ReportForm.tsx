@@ -6,8 +6,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { RadioRow } from '@/components/ui/ChoiceRow';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
+import { RadioRow } from '@/components/ui/RadioRow';
 import { TextField } from '@/components/ui/TextField';
 
 export function ReportForm({ form }: { form: ReportFormState }) {

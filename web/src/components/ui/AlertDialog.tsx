@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
@@ -17,8 +17,6 @@ interface AlertDialogProps {
   errorMessage?: string;
   onConfirm: () => void;
   onClose: () => void;
-  /** Options of the action, between the message and the buttons. */
-  children?: ReactNode;
 }
 
 /** Asks for confirmation. It is open while mounted, and cannot be dismissed while pending. */
@@ -32,7 +30,6 @@ export function AlertDialog({
   errorMessage,
   onConfirm,
   onClose,
-  children,
 }: AlertDialogProps) {
   const { t } = useTranslation();
   const titleId = useId();
@@ -53,7 +50,6 @@ export function AlertDialog({
         <p id={messageId} className="text-textMuted">
           {message}
         </p>
-        {children}
         {errorMessage && <InlineAlert message={errorMessage} className="mt-1" />}
         <Button
           label={confirmLabel}

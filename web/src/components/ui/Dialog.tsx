@@ -51,6 +51,8 @@ export function Dialog({
   return (
     <dialog
       ref={dialogRef}
+      // Chrome ignores `preventDefault` on a second `cancel` event, and Safari lacks `closedby`.
+      closedby={isDismissible ? undefined : 'none'}
       className={clsx(
         'dialog-transition text-start text-bodyLarge text-textPrimary backdrop:bg-scrim',
         className,

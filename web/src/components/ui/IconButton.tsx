@@ -5,7 +5,6 @@ import type { IconType } from 'react-icons';
 const VARIANT_CLASSES = {
   plain: 'text-textMuted hover:bg-neutralContainer disabled:opacity-40',
   filled: 'bg-primaryFill text-textOnFill disabled:bg-neutralContainer disabled:text-textMuted',
-  overlay: 'bg-mediaOverlay text-textOnFill disabled:opacity-40',
 };
 
 interface IconButtonProps extends Omit<ComponentProps<'button'>, 'children'> {

@@ -10,10 +10,12 @@ import {
 } from 'react';
 import { MdCheckCircle, MdError } from 'react-icons/md';
 
+import type { TextContent } from './textContent';
+
 const VISIBLE_DURATION_MS = 4000;
 
 interface SnackbarOptions {
-  message: string;
+  message: TextContent;
   isError?: boolean;
   action?: { label: string; onClick: () => void };
 }
@@ -58,6 +60,8 @@ function Snackbar({ snackbar }: { snackbar: SnackbarOptions }) {
         <button
           type="button"
           className="pressable touch-target pointer-events-auto shrink-0 rounded-sm font-semibold focus-visible:outline-textOnFill"
+          onPointerEnter={() => setIsPaused(true)}
+          onPointerLeave={() => setIsPaused(false)}
           onFocus={() => setIsPaused(true)}
           onBlur={() => setIsPaused(false)}
           onClick={() => {

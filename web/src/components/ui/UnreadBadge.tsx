@@ -1,6 +1,5 @@
+import { formatUnreadCount } from '@engawa/core/groups/unreadCount';
 import { useTranslation } from 'react-i18next';
-
-const MAX_SHOWN_COUNT = 99;
 
 export function UnreadBadge({ count }: { count: number }) {
   const { t } = useTranslation();
@@ -11,7 +10,7 @@ export function UnreadBadge({ count }: { count: number }) {
       aria-label={t('common.unreadCount', { count })}
       className="flex min-h-[22px] min-w-[22px] shrink-0 items-center justify-center rounded-full bg-primaryFill px-1.5 text-bodySmall font-semibold text-textOnFill"
     >
-      {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      {formatUnreadCount(count)}
     </span>
   );
 }

@@ -1,4 +1,5 @@
 import type { MessageData } from '@engawa/core/api/generated';
+import type { MenuAction } from '@engawa/core/chat/menuActions';
 import type { MessageRow } from '@engawa/core/chat/rows';
 import { createContext, use } from 'react';
 
@@ -11,7 +12,7 @@ export interface MenuRequest {
 
 export interface DialogRequest {
   row: MessageRow;
-  type: 'readBy' | 'reactions' | 'emoji' | 'delete' | 'report' | 'block' | 'remove' | 'ban';
+  type: Exclude<MenuAction, 'reply' | 'edit' | 'copy'> | 'emoji';
 }
 
 /** The identity is stable, so that it does not render the memoized rows. */

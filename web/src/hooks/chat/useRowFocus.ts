@@ -4,8 +4,6 @@ import { useState, type FocusEvent, type KeyboardEvent } from 'react';
 import { findClosestTarget } from '@/utils/eventTargets';
 import { focusMessageField } from '@/utils/messageField';
 
-// A date separator and the unread divider can lie between two messages.
-const MOUNTED_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 const INDEX_STEPS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
 
 function moveFocus(event: KeyboardEvent, step: number): void {
@@ -30,13 +28,20 @@ function handleKeyDown(event: KeyboardEvent): void {
   }
 }
 
-/** Moves the focus between messages with the arrow keys. Its row and neighbours stay mounted. */
+/** Returns the indexes of the focused message and its adjacent messages, skipping marker rows. */
+function listMountedIndexes(rows: ChatRow[], focusedKey: string): number[] {
+  const messageIndexes = rows.flatMap(({ type }, index) =>
+    type === 'message' || type === 'outbox' ? index : [],
+  );
+  const position = messageIndexes.findIndex((index) => rows[index]?.key === focusedKey);
+  return position < 0 ? [] : messageIndexes.slice(Math.max(position - 1, 0), position + 2);
+}
+
+/** Moves the focus between messages with the arrow keys. */
 export function useRowFocus(rows: ChatRow[]) {
   const [focusedKey, setFocusedKey] = useState<string>();
-  const focusedIndex = focusedKey ? rows.findIndex((row) => row.key === focusedKey) : -1;
-  const offsets = focusedIndex < 0 ? [] : MOUNTED_OFFSETS;
   return {
-    mountedIndexes: offsets.map((offset) => focusedIndex + offset).filter((index) => index in rows),
+    mountedIndexes: focusedKey ? listMountedIndexes(rows, focusedKey) : [],
     handleFocus: (event: FocusEvent) =>
       setFocusedKey(findClosestTarget(event, 'article')?.dataset.rowKey),
     handleKeyDown,

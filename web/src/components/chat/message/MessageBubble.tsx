@@ -2,12 +2,11 @@ import { getMessagePreview } from '@engawa/core/chat/messagePreview';
 import type { MessageRow, OutboxRow } from '@engawa/core/chat/rows';
 import { getProfileName } from '@engawa/core/profiles/names';
 import { isBlank } from '@engawa/core/text/characters';
-import { splitLinks } from '@engawa/core/text/links';
 import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { MdDeleteOutline } from 'react-icons/md';
 
-import { UserText } from '@/components/ui/UserText';
+import { TextWithLinks } from '@/components/ui/TextWithLinks';
 import { useMessageActions } from '@/hooks/chat/useMessageActions';
 
 import { QuotedMessage } from './QuotedMessage';
@@ -31,22 +30,6 @@ function BubbleQuote({ row: { quote, quoteSender, isQuoteBlocked } }: { row: Bub
         className="bg-quoteContainer"
       />
     </button>
-  );
-}
-
-function MessageText({ body }: { body: string }) {
-  return (
-    <UserText className="whitespace-pre-wrap">
-      {splitLinks(body).map(({ text, isLink }, index) =>
-        isLink ? (
-          <a key={index} href={text} target="_blank" rel="noreferrer" className="text-link">
-            {text}
-          </a>
-        ) : (
-          text
-        ),
-      )}
-    </UserText>
   );
 }
 
@@ -89,7 +72,7 @@ export function MessageBubble({ row, isEditing }: { row: BubbleRow; isEditing?: 
       <BubbleQuote row={row} />
       {!isBlank(body) && (
         <p>
-          <MessageText body={body} />
+          <TextWithLinks content={body} />
           {message?.editedAt && (
             <span className="ms-1 inline-block text-bodySmall text-textMuted">
               {t('chat.message.edited')}

@@ -12,9 +12,9 @@ import { getContentBounds } from './MessageFrame';
 export function MessageGestures({ row, children }: { row: MessageRow; children: ReactNode }) {
   const { openMenu, startReply, isReadOnly } = useMessageActions();
   const { message, isOwn } = row;
-  const centreDirection = isOwn ? -1 : 1;
+  const centerDirection = isOwn ? -1 : 1;
   const { swipeOffset, swipeProgress, touchHandlers } = useTouchGestures({
-    swipeDirection: isReadOnly || message.deletedAt ? 0 : centreDirection,
+    swipeDirection: isReadOnly || message.deletedAt ? 0 : centerDirection,
     onSwipe: () => startReply(message),
     onLongPress: (element) =>
       openMenu({ row, anchor: getContentBounds(element), variant: 'longPress' }),

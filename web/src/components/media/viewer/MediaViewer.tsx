@@ -10,7 +10,10 @@ import { ViewerThumbnails } from './ViewerThumbnails';
 
 const INDEX_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
-export function MediaViewer({ onClose, ...options }: MediaViewerOptions & { onClose: () => void }) {
+export default function MediaViewer({
+  onClose,
+  ...options
+}: MediaViewerOptions & { onClose: () => void }) {
   const { t } = useTranslation();
   const viewer = useMediaViewer(options);
 
