@@ -7,6 +7,7 @@ from engawa.calls.events import events as calls_events
 from engawa.calls.router import router as calls_router
 from engawa.calls.tasks import jobs as calls_jobs
 from engawa.erasure.router import router as erasure_router
+from engawa.erasure.tasks import jobs as erasure_jobs
 from engawa.groups.events import events as groups_events
 from engawa.groups.router import router as groups_router
 from engawa.guests.router import router as guests_router
@@ -77,5 +78,6 @@ JOB_ROUTERS = [
     media_jobs,
     notifications_jobs,
     operator_jobs,
+    erasure_jobs,
     calls_jobs,
 ]

@@ -3,11 +3,21 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
+import limits
 from pydantic import AfterValidator, SecretStr
 from pydantic_settings import BaseSettings
 
 from engawa.input_limits import LIMITS
 
+
+def check_rate(rate: str) -> str:
+    """Raise `ValueError` unless `rate` is in the notation of the `limits` package."""
+    if limits.parse(rate).amount < 1:
+        raise ValueError("must allow 1 or more requests")
+    return rate
+
+
+Rate = Annotated[str, AfterValidator(check_rate)]
 BaseUrl = Annotated[str, AfterValidator(lambda url: url.strip().rstrip("/"))]
 
 
@@ -63,10 +73,9 @@ class Settings(BaseSettings):
     max_sign_in_codes_per_hour: int = 5
     max_sign_in_failures_per_day: int = 20
 
-    # Rates use the notation of the `limits` package.
-    message_rate: str = "120/minute"
-    upload_rate: str = "120/10 minutes"
-    report_rate: str = "30/hour"
-    call_rate: str = "20/10 minutes"
-    guest_join_rate: str = "300/10 minutes"
-    sign_in_rate: str = "300/hour"
+    message_rate: Rate = "120/minute"
+    upload_rate: Rate = "120/10 minutes"
+    report_rate: Rate = "30/hour"
+    call_rate: Rate = "20/10 minutes"
+    guest_join_rate: Rate = "300/10 minutes"
+    sign_in_rate: Rate = "300/hour"

@@ -1,4 +1,4 @@
-from engawa.auth.sessions import Caller
+from engawa.auth.sessions import Caller, check_app_user
 from engawa.calls import dialing, service
 from engawa.calls.models import Call
 from engawa.calls.queries import serialize_call
@@ -15,7 +15,6 @@ from engawa.calls.schemas import (
     CallReference,
     CallSignal,
 )
-from engawa.errors import ApiError, ErrorCode
 from engawa.realtime.routing import EventRequest, EventRouter
 
 events = EventRouter(
@@ -25,8 +24,7 @@ events = EventRouter(
 
 async def get_app_device(request: EventRequest) -> Caller:
     device = await request.get_caller()
-    if device.is_guest:
-        raise ApiError(ErrorCode.APP_USER_REQUIRED, "a guest cannot take part in a call")
+    check_app_user(device)
     return device
 
 

@@ -52,7 +52,7 @@ async def poll_calls(context: AppContext, stop_event: asyncio.Event) -> None:
             await process_due_calls(context)
         except Exception as error:
             # The loop must outlive a database outage.
-            logger.error("call deadlines not processed", error=repr(error))
+            logger.error("call deadlines not processed", error=type(error).__name__)
         with suppress(TimeoutError):
             await asyncio.wait_for(stop_event.wait(), POLL_INTERVAL_SECONDS)
 

@@ -29,7 +29,8 @@ def build_block_condition(
         Block.blocker_profile_id == blocker.id,
         Block.blocked_profile_id == blocked.id,
         blocker.principal_id == callee_user_id,
-        blocked.principal_id == caller_user_id,
+        # Unlike `principal_id`, this also matches a superseded profile.
+        blocked.user_id == caller_user_id,
     )
 
 

@@ -81,6 +81,11 @@ async def end_profile_calls(db: DatabaseSession, profile_id: UUID) -> None:
     )
 
 
+async def end_user_calls(db: DatabaseSession, user_id: UUID) -> None:
+    """End the calls of a user who is suspended or deleted. Needs the user's row lock."""
+    await terminate_calls(db, (Call.caller_user_id == user_id) | (Call.callee_user_id == user_id))
+
+
 async def end_group_calls(db: DatabaseSession, group_id: UUID) -> None:
     """End the calls of a group before it is deleted. Needs the group's row lock."""
     await terminate_calls(db, Call.group_id == group_id)

@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, select, update
 
 from engawa.auth.codes import compute_keyed_hash
 from engawa.auth.models import AuthorizationCode, DeviceSession, SignInCode
 from engawa.auth.sessions import end_sessions
+from engawa.calls.transitions import end_user_calls
 from engawa.clock import get_current_time
 from engawa.database import DatabaseSession
 from engawa.erasure.succession import reassign_creator_role
@@ -23,20 +24,39 @@ from engawa.transfers.models import Transfer
 from engawa.users.models import User
 
 
+async def delete_erased_devices(db: DatabaseSession, *conditions: ColumnElement[bool]) -> None:
+    """Delete the device key hashes of the deleted profiles that match `conditions`.
+
+    A ban or a suspension keeps them while it lasts, since it needs them to refuse the browser.
+    """
+    profile_ids = (
+        select(Profile.id)
+        .outerjoin(Guest)
+        .where(
+            Profile.deleted_at.is_not(None),
+            Profile.status != ProfileStatus.BANNED,
+            Guest.suspended_at.is_(None),
+            *conditions,
+        )
+    )
+    guest_ids = profile_ids.with_only_columns(Profile.guest_id)
+    await db.execute(delete(ConvertedDevice).where(ConvertedDevice.profile_id.in_(profile_ids)))
+    await db.execute(delete(GuestDevice).where(GuestDevice.guest_id.in_(guest_ids)))
+
+
 async def erase_profile(db: DatabaseSession, group: Group, profile: Profile) -> None:
     """A banned profile stays banned. Needs the group's row lock."""
     await delete_profile_media(db, group, profile)
     await db.execute(delete(Block).filter_by(blocker_profile_id=profile.id))
     await db.execute(delete(Transfer).filter_by(profile_id=profile.id))
-    if profile.status is not ProfileStatus.BANNED:
-        await db.execute(delete(ConvertedDevice).filter_by(profile_id=profile.id))
     if profile.status is ProfileStatus.ACTIVE:
         profile.status = ProfileStatus.LEFT
     was_creator = profile.role is Role.CREATOR
     profile.role = Role.MEMBER
     profile.display_name = profile.name_key = None
     profile.deleted_at = get_current_time()
-    if profile.revision > 0:
+    await delete_erased_devices(db, Profile.id == profile.id)
+    if profile.is_published:
         await publish_profile(db, group, profile)
     if was_creator:
         await reassign_creator_role(db, group)
@@ -67,6 +87,7 @@ async def erase_user(db: DatabaseSession, settings: Settings, user: User) -> Non
         .with_for_update(key_share=True)
     )
     group_by_id = {group.id: group for group in groups}
+    await end_user_calls(db, user.id)
     await erase_principal(db, user.id)
     for profile in await db.scalars(select(Profile).filter_by(user_id=user.id)):
         await erase_profile(db, group_by_id[profile.group_id], profile)
@@ -76,19 +97,12 @@ async def erase_user(db: DatabaseSession, settings: Settings, user: User) -> Non
 
 
 async def erase_guest(db: DatabaseSession, group_id: UUID, guest_id: UUID) -> None:
-    """A ban or a suspension keeps the device key hashes, which it needs to refuse the browser."""
     group = await lock_group(db, group_id)
     profile = await find_profile(db, group_id, guest_id)
     if profile is None:
         raise build_membership_error(group_id)
     await erase_principal(db, guest_id)
     await erase_profile(db, group, profile)
-    suspended_at = await db.scalar(select(Guest.suspended_at).filter_by(id=guest_id))
-    if profile.status is ProfileStatus.BANNED or suspended_at:
-        await db.execute(
-            update(GuestDevice)
-            .filter_by(guest_id=guest_id)
-            .values(browser_name=None, system_name=None)
-        )
-    else:
-        await db.execute(delete(GuestDevice).filter_by(guest_id=guest_id))
+    await db.execute(
+        update(GuestDevice).filter_by(guest_id=guest_id).values(browser_name=None, system_name=None)
+    )

@@ -116,13 +116,15 @@ async def transfer_creator_role(
     await profile_service.publish_profile(db, group, membership.profile)
 
 
-async def fill_creator_role(db: DatabaseSession, group: Group, profile: Profile) -> None:
+async def fill_creator_role(
+    db: DatabaseSession, settings: Settings, group: Group, profile: Profile
+) -> None:
     """Make the first app member of a read-only group its creator, which reopens the group."""
     if not group.is_read_only or profile.is_guest:
         return
     profile.role = Role.CREATOR
     group.creator_user_id = profile.user_id
-    await invite_service.replace_invite(db, Membership(group, profile))
+    await invite_service.replace_invite(db, settings, Membership(group, profile))
     await profile_service.publish_profile(db, group, profile)
     await publish_group(db, group)
 

@@ -13,13 +13,13 @@ from engawa.groups.schemas import GroupData, GroupInfo
 from engawa.meetings.queries import load_meetings
 from engawa.messages.models import Message
 from engawa.messages.queries import LAST_MESSAGE_ID, SELECT_MESSAGES, UNREAD_COUNT, load_messages
-from engawa.profiles.models import Profile, ProfileStatus
+from engawa.profiles.models import IS_ACTIVE, Profile
 from engawa.profiles.schemas import OwnProfileData, ProfileData
 
 SUMMARIES = (
     select(Group, Profile, LAST_MESSAGE_ID, UNREAD_COUNT)
     .join(Profile, Profile.group_id == Group.id)
-    .where(Profile.status == ProfileStatus.ACTIVE)
+    .where(IS_ACTIVE)
 )
 SUMMARIES_OF_PRINCIPAL = SUMMARIES.where(Profile.principal_id == bindparam("principal_id"))
 SUMMARY_OF_GROUP = SUMMARIES_OF_PRINCIPAL.where(Group.id == bindparam("group_id"))

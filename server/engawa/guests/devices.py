@@ -1,4 +1,4 @@
-"""Identifies a browser by its device keys. Where several keys are given, the first one wins."""
+"""Identifies a browser by its device keys. Of several keys, the first has priority."""
 
 import hashlib
 from dataclasses import dataclass

@@ -5,16 +5,10 @@ from engawa.dependencies import Context, Database
 from engawa.groups import service as group_service
 from engawa.groups import summaries
 from engawa.groups.dependencies import CurrentProfile, LockedMembership
-from engawa.groups.membership import find_profile, queue_group_event
+from engawa.groups.membership import find_profile
 from engawa.groups.schemas import GroupData
 from engawa.invites import service
-from engawa.invites.schemas import (
-    INVITE_UPDATE,
-    InviteChange,
-    InviteData,
-    InviteMembership,
-    InvitePreview,
-)
+from engawa.invites.schemas import InviteData, InviteMembership, InvitePreview
 from engawa.text import OpaqueText
 
 router = APIRouter(tags=["invites"])
@@ -30,13 +24,9 @@ async def get_invite(db: Database, context: Context, profile: CurrentProfile) ->
 async def replace_invite(
     db: Database, context: Context, membership: LockedMembership
 ) -> InviteData:
-    invite = await service.replace_invite(db, membership)
-    change = InviteChange(
-        group_id=invite.group_id, invite=service.serialize_invite(context.settings, invite)
-    )
-    await queue_group_event(db, invite.group_id, INVITE_UPDATE, change)
+    invite = await service.replace_invite(db, context.settings, membership)
     await db.commit()
-    return change.invite
+    return invite
 
 
 @router.get("/invites/{token}")

@@ -7,10 +7,16 @@ from sqlalchemy import select, update
 from engawa.clock import get_current_time
 from engawa.database import DatabaseSession
 from engawa.errors import ApiError, ErrorCode
-from engawa.groups.membership import Membership, check_creator, lock_group
+from engawa.groups.membership import Membership, check_creator, lock_group, queue_group_event
 from engawa.groups.models import Group
 from engawa.invites.models import Invite
-from engawa.invites.schemas import InviteData, InviteMembership, InvitePreview
+from engawa.invites.schemas import (
+    INVITE_UPDATE,
+    InviteChange,
+    InviteData,
+    InviteMembership,
+    InvitePreview,
+)
 from engawa.profiles.models import Profile, ProfileStatus
 from engawa.settings import Settings
 
@@ -100,9 +106,14 @@ async def revoke_invite(db: DatabaseSession, group_id: UUID) -> None:
     )
 
 
-async def replace_invite(db: DatabaseSession, membership: Membership) -> Invite:
+async def replace_invite(
+    db: DatabaseSession, settings: Settings, membership: Membership
+) -> InviteData:
+    """Send the new invite to the members, whose devices still display the revoked one."""
     check_creator(membership.profile)
     await revoke_invite(db, membership.group.id)
     invite = build_invite(membership.group.id)
     db.add(invite)
-    return invite
+    change = InviteChange(group_id=invite.group_id, invite=serialize_invite(settings, invite))
+    await queue_group_event(db, invite.group_id, INVITE_UPDATE, change)
+    return change.invite

@@ -38,4 +38,6 @@ class SmtpMailer:
         try:
             await self._client.send_message(message)
         except (ConnectionErrors, SMTPException) as error:
-            raise MailDeliveryError(f"SMTP delivery failed: {error}") from error
+            # The worker logs this message, and a refusal quotes the address.
+            reason = str(error).replace(mail.recipient, "(recipient)")
+            raise MailDeliveryError(f"SMTP delivery failed: {reason}") from error

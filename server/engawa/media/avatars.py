@@ -21,8 +21,7 @@ async def replace_avatar_path(
         return profile
     await queue_file_deletion(db, [profile.avatar_path])
     profile.avatar_path = avatar_path
-    # Publishing would list a profile that the group has never seen.
-    if profile.revision > 0:
+    if profile.is_published:
         await publish_profile(db, group, profile)
     return profile
 

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from engawa.clock import get_current_time
-from engawa.database import DatabaseSession
+from engawa.database import DatabaseSession, is_in_array
 from engawa.groups.models import Group
 from engawa.media.models import Attachment, AttachmentStatus, FileDeletion
 from engawa.media.schemas import PURGE_MEDIA, MediaPurge
@@ -38,7 +38,9 @@ async def release_attachments(db: DatabaseSession, condition: ColumnElement[bool
 
 
 async def release_message_attachments(db: DatabaseSession, message_ids: Sequence[UUID]) -> None:
-    await release_attachments(db, Attachment.message_id.in_(message_ids))
+    # IN takes one parameter per ID, and a statement has at most 32,767.
+    condition = is_in_array(Attachment.message_id, "message_ids").params(message_ids=message_ids)
+    await release_attachments(db, condition)
 
 
 async def delete_group_media(db: DatabaseSession, group_id: UUID) -> None:

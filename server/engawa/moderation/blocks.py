@@ -46,16 +46,17 @@ async def queue_block_update(
     db.queue_event(BLOCK_UPDATE, payload, await list_session_ids(db, principal_id))
 
 
+async def insert_block(db: DatabaseSession, blocker_id: UUID, blocked_id: UUID) -> None:
+    statement = insert(Block).values(blocker_profile_id=blocker_id, blocked_profile_id=blocked_id)
+    await db.execute(statement.on_conflict_do_nothing())
+
+
 async def block_profile(db: DatabaseSession, principal_id: UUID, profile_id: UUID) -> None:
     target = await get_target_profile(db, profile_id)
     blocker = (await lock_membership(db, target.group_id, principal_id)).profile
     if target is blocker:
         raise ApiError(ErrorCode.SELF_BLOCK, f"profile {profile_id} belongs to the caller")
-    await db.execute(
-        insert(Block)
-        .values(blocker_profile_id=blocker.id, blocked_profile_id=target.id)
-        .on_conflict_do_nothing()
-    )
+    await insert_block(db, blocker.id, target.id)
     await queue_block_update(db, principal_id, target, is_blocked=True)
 
 
@@ -69,3 +70,12 @@ async def unblock_profile(db: DatabaseSession, principal_id: UUID, profile_id: U
         delete(Block).filter_by(blocker_profile_id=blocker.id, blocked_profile_id=target.id)
     )
     await queue_block_update(db, principal_id, target, is_blocked=False)
+
+
+async def reassign_blocks(db: DatabaseSession, source: Profile, target: Profile) -> None:
+    """Move the blocks that `source` made to `target`, another profile of the same person."""
+    blocked_ids = await db.scalars(
+        delete(Block).filter_by(blocker_profile_id=source.id).returning(Block.blocked_profile_id)
+    )
+    for blocked_id in set(blocked_ids) - {target.id}:
+        await insert_block(db, target.id, blocked_id)

@@ -10,6 +10,7 @@ from engawa.messages.service import erase_profile_messages
 from engawa.moderation.schemas import BanCreate
 from engawa.profiles.models import ProfileStatus
 from engawa.profiles.service import end_membership, get_profile, publish_profile
+from engawa.settings import Settings
 
 
 async def remove_member(db: DatabaseSession, membership: Membership, profile_id: UUID) -> None:
@@ -22,7 +23,11 @@ async def remove_member(db: DatabaseSession, membership: Membership, profile_id:
 
 
 async def ban_member(
-    db: DatabaseSession, membership: Membership, profile_id: UUID, request: BanCreate
+    db: DatabaseSession,
+    settings: Settings,
+    membership: Membership,
+    profile_id: UUID,
+    request: BanCreate,
 ) -> None:
     """A former member can be banned too, or leaving first would avoid the ban."""
     check_creator(membership.profile)
@@ -34,7 +39,7 @@ async def ban_member(
     if request.delete_messages:
         await erase_profile_messages(db, membership.group, target.id)
     if request.replace_invite:
-        await replace_invite(db, membership)
+        await replace_invite(db, settings, membership)
 
 
 async def unban_member(db: DatabaseSession, membership: Membership, profile_id: UUID) -> None:

@@ -54,6 +54,8 @@ async def create_report(db: DatabaseSession, principal_id: UUID, request: Report
     """The group's row lock prevents an edit or a deletion while the evidence is copied."""
     target = await get_target_profile(db, request.target_profile_id)
     membership = await lock_membership(db, target.group_id, principal_id)
+    # The target can be deleted or become an app user while this transaction waits for the lock.
+    await db.refresh(target)
     reporter = membership.profile
     if target is reporter:
         raise ApiError(ErrorCode.SELF_REPORT, f"profile {target.id} belongs to the caller")

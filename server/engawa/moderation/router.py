@@ -47,9 +47,13 @@ async def remove_member(db: Database, membership: LockedMembership, profile_id: 
 
 @router.post("/groups/{group_id}/members/{profile_id}/ban", status_code=204)
 async def ban_member(
-    db: Database, membership: LockedMembership, profile_id: UUID, body: BanCreate | None = None
+    db: Database,
+    context: Context,
+    membership: LockedMembership,
+    profile_id: UUID,
+    body: BanCreate | None = None,
 ) -> None:
-    await members.ban_member(db, membership, profile_id, body or BanCreate())
+    await members.ban_member(db, context.settings, membership, profile_id, body or BanCreate())
     await db.commit()
 
 

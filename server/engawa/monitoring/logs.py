@@ -15,6 +15,13 @@ def describe_exception(exc_info: ExcInfo) -> str:
     return f"{frames}{exception_type.__module__}.{exception_type.__qualname__}"
 
 
+def redact_job_failure(record: logging.LogRecord) -> bool:
+    """Celery formats the exception's message into the entry of a failed job. Keep only its type."""
+    if record.exc_info and isinstance(record.args, dict):
+        record.args = record.args | {"exc": type(record.exc_info[1]).__name__}
+    return True
+
+
 def configure_logging() -> None:
     shared_processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
@@ -36,5 +43,6 @@ def configure_logging() -> None:
     )
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
     logging.captureWarnings(True)
+    logging.getLogger("celery.app.trace").addFilter(redact_job_failure)
     # httpx logs the URL of each request, and PUSH_RELAY_URL can contain credentials.
     logging.getLogger("httpx").setLevel(logging.WARNING)

@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Sequence
 from dataclasses import dataclass
+from uuid import UUID
 
 from engawa.context import AppContext
 from engawa.jobs.queue import try_enqueue_job
@@ -17,6 +18,8 @@ MAX_CONCURRENT_SENDS = 20
 class Push:
     recipient: Recipient
     content: PushContent
+    # The message that `content` previews.
+    message_id: UUID | None = None
 
 
 async def send_push(context: AppContext, push: Push) -> None:
@@ -37,7 +40,11 @@ async def send_pushes(context: AppContext, pushes: Sequence[Push]) -> None:
             try:
                 await send_push(context, push)
             except PushUnavailableError:
-                failure = FailedPush(profile_id=push.recipient.profile_id, content=push.content)
+                failure = FailedPush(
+                    profile_id=push.recipient.profile_id,
+                    content=push.content,
+                    message_id=push.message_id,
+                )
                 await try_enqueue_job(context.adapters.job_queue, RETRY_PUSH, failure)
 
     await asyncio.gather(*map(send_or_enqueue_push, pushes))

@@ -31,6 +31,7 @@ class RegisteredDevice(Schema):
 class FailedPush(Schema):
     profile_id: UUID
     content: PushContent
+    message_id: UUID | None
 
 
 NOTIFY_NEW_MESSAGES = Job("notify_new_messages", NewMessages)

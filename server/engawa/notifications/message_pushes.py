@@ -86,7 +86,7 @@ async def build_message_pushes(db: DatabaseSession, message_ids: list[UUID]) -> 
     message_id_by_profile = await load_latest_unread_ids(db, list(previews))
     group_ids = {preview.group_id for preview in previews.values()}
     return [
-        Push(recipient, build_message_content(previews[message_id], recipient.language))
+        Push(recipient, build_message_content(previews[message_id], recipient.language), message_id)
         for recipient in await list_recipients(db, Profile.group_id.in_(group_ids))
         if (message_id := message_id_by_profile.get(recipient.profile_id))
     ]

@@ -1,10 +1,12 @@
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from engawa.auth.models import DeviceSession
 from engawa.context import AppContext
 from engawa.jobs.routing import JobRouter
+from engawa.messages.models import Message
+from engawa.messages.queries import build_visibility_condition
 from engawa.notifications.call_pushes import build_call_pushes
 from engawa.notifications.delivery import Push, send_push, send_pushes
 from engawa.notifications.gateway import PushUnavailableError
@@ -55,9 +57,13 @@ async def notify_call(context: AppContext, change: ChangedCall) -> None:
 
 @jobs.handle_job(RETRY_PUSH, retry_on=(PushUnavailableError,))
 async def retry_push(context: AppContext, failure: FailedPush) -> None:
-    """Load the recipient again, since they may have signed out or left after the failure."""
+    """A sign-out, a departure, a block or a message deletion since the failure cancels it."""
+    conditions = [Profile.id == failure.profile_id]
+    if failure.message_id:
+        is_visible = build_visibility_condition(failure.profile_id)
+        conditions.append(exists().where(Message.id == failure.message_id, is_visible))
     async with context.open_database() as db:
-        recipients = await list_recipients(db, Profile.id == failure.profile_id)
+        recipients = await list_recipients(db, *conditions)
     for recipient in recipients:
         await send_push(context, Push(recipient, failure.content))
 

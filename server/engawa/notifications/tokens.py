@@ -4,7 +4,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from engawa.auth.models import DeviceSession
-from engawa.auth.sessions import Caller
+from engawa.auth.sessions import Caller, check_app_user
 from engawa.context import AppContext
 from engawa.database import DatabaseSession
 from engawa.errors import ApiError, ErrorCode
@@ -21,8 +21,7 @@ async def set_push_token(
     db: DatabaseSession, context: AppContext, caller: Caller, token: str
 ) -> None:
     """Replace the session's token, and take `token` from any other session that has it."""
-    if caller.is_guest:
-        raise ApiError(ErrorCode.APP_USER_REQUIRED, "a guest cannot register a push token")
+    check_app_user(caller)
     session_id = caller.session_id
     # The lock serializes this with another registration and with a sign-out.
     session_lock = select(DeviceSession.id).filter_by(id=session_id).with_for_update(key_share=True)

@@ -2,6 +2,7 @@
 
 from engawa.auth.models import DeviceSession
 from engawa.auth.sessions import end_sessions
+from engawa.calls.transitions import end_user_calls
 from engawa.clock import get_current_time
 from engawa.database import DatabaseSession
 from engawa.errors import ApiError, ErrorCode
@@ -36,5 +37,6 @@ async def set_suspension(db: DatabaseSession, report: Report, *, should_suspend:
     else:
         target.is_active = not should_suspend
     if should_suspend:
+        await end_user_calls(db, target.id)
         await end_sessions(db, DeviceSession.principal_id == target.id)
     return True

@@ -69,6 +69,11 @@ class Profile(Model):
         return self.name_key is not None
 
     @property
+    def is_published(self) -> bool:
+        """False until the first setup is complete. Other members must not learn of it earlier."""
+        return self.revision > 0
+
+    @property
     def is_member(self) -> bool:
         return self.status is ProfileStatus.ACTIVE and self.is_complete
 

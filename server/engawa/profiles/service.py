@@ -92,9 +92,8 @@ async def set_display_name(
 async def set_status(
     db: DatabaseSession, group: Group, profile: Profile, status: ProfileStatus
 ) -> None:
-    """A profile that the group has never seen stays unpublished."""
     profile.status = status
-    if profile.revision > 0:
+    if profile.is_published:
         await publish_profile(db, group, profile)
 
 

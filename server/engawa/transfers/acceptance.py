@@ -15,6 +15,7 @@ from engawa.guests import service as guest_service
 from engawa.guests.devices import Browser, link_device
 from engawa.guests.models import ConvertedDevice, GuestDevice
 from engawa.guests.schemas import GuestSession
+from engawa.moderation.blocks import reassign_blocks
 from engawa.moderation.reports import reassign_reports
 from engawa.profiles import service as profile_service
 from engawa.profiles.models import Profile
@@ -24,7 +25,7 @@ from engawa.transfers.service import ValidTransfer, lock_transfer
 
 
 def check_replaceable(profile: Profile) -> None:
-    """Only a former or incomplete profile gives way to the transferred one."""
+    """The transferred profile can replace only a former or incomplete one."""
     profile_service.check_not_banned(profile)
     if profile.is_member:
         raise ApiError(
@@ -83,6 +84,7 @@ async def convert_guest(
     if previous_profile := await find_profile(db, group.id, user_id):
         check_replaceable(previous_profile)
         await profile_service.supersede_profile(db, group, previous_profile)
+        await reassign_blocks(db, previous_profile, profile)
     await group_service.check_group_limit(db, settings, user_id)
     await consume_transfer(db, source, TransferTarget.APP)
     profile.user_id = user_id
@@ -90,5 +92,5 @@ async def convert_guest(
     await profile_service.publish_profile(db, group, profile)
     await reassign_reports(db, source.guest.id, user_id)
     await delete_converted_guest(db, source)
-    await group_service.fill_creator_role(db, group, profile)
+    await group_service.fill_creator_role(db, settings, group, profile)
     return profile

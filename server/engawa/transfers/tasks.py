@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 from engawa.context import AppContext
-from engawa.guests import devices
 from engawa.jobs.routing import JobRouter
 from engawa.transfers import service
 
@@ -12,11 +11,4 @@ jobs = JobRouter()
 async def delete_expired_transfers(context: AppContext) -> None:
     async with context.open_database() as db:
         await service.delete_expired_transfers(db)
-        await db.commit()
-
-
-@jobs.schedule_job(timedelta(hours=1))
-async def delete_orphaned_aliases(context: AppContext) -> None:
-    async with context.open_database() as db:
-        await devices.delete_orphaned_aliases(db)
         await db.commit()

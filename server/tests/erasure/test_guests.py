@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import select
 
+from engawa.erasure.tasks import delete_unused_device_keys
 from engawa.guests.models import GuestDevice
 from tests.support.clients import read_error_code, read_json
 from tests.support.media import list_stored_files, upload_photo
@@ -111,3 +112,36 @@ async def test_unban_does_not_revive_a_deleted_profile(creator, guest):
 
     session = read_json(await guest.request_guest_join(await creator.get_invite_token(), "Sam"))
     assert session["profile"]["id"] != guest.profile_id
+
+
+async def count_devices_after_cleanup(backend):
+    await delete_unused_device_keys(backend.context)
+    return len((await backend.execute_statement(select(GuestDevice.id))).all())
+
+
+async def test_key_hash_is_kept_only_until_the_ban_is_lifted(backend, creator, guest):
+    await apply_member_action(creator, "ban", guest)
+    await delete_with_token(guest)
+    assert await count_devices_after_cleanup(backend) == 1
+
+    await apply_member_action(creator, "unban", guest)
+
+    assert await count_devices_after_cleanup(backend) == 0
+
+
+async def test_key_hash_is_kept_only_until_the_suspension_is_lifted(backend, creator, guest):
+    operator = await backend.sign_in_user(is_operator=True)
+    report = await create_report(creator, guest)
+    await apply_report_action(operator, report, "suspend")
+    await delete_with_cookie(guest)
+    assert await count_devices_after_cleanup(backend) == 1
+
+    await apply_report_action(operator, report, "restore")
+
+    assert await count_devices_after_cleanup(backend) == 0
+
+
+async def test_cleanup_keeps_the_device_of_a_removed_guest(backend, creator, guest):
+    await apply_member_action(creator, "remove", guest)
+
+    assert await count_devices_after_cleanup(backend) == 1

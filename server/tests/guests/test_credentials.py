@@ -7,8 +7,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
+from engawa.erasure.tasks import delete_unused_device_keys
 from engawa.guests.models import DeviceKeyAlias, GuestDevice
-from engawa.transfers.tasks import delete_orphaned_aliases
 from tests.support.clients import read_error_code, read_json
 from tests.support.memberships import leave_group, request_guest_session, request_join
 
@@ -95,7 +95,7 @@ async def test_alias_is_deleted_with_the_last_group_of_its_browser(backend, crea
     await regenerate_device_key(choir_guest)
     await creator.http.delete(creator.group_path)
 
-    await delete_orphaned_aliases(backend.context)
+    await delete_unused_device_keys(backend.context)
 
     result = await backend.execute_statement(select(DeviceKeyAlias.alias_hash))
     assert result.scalars().all() == [hashlib.sha256(choir_guest.device_key.encode()).digest()]

@@ -1,5 +1,10 @@
-import pytest
+from uuid import UUID
 
+import pytest
+from sqlalchemy import func, insert, literal, select, update
+
+from engawa.groups.models import Group
+from engawa.messages.models import Message
 from tests.support.clients import read_error_code, read_json
 from tests.support.moderation import (
     apply_member_action,
@@ -149,3 +154,40 @@ async def test_unban_does_not_change_an_active_member(creator, guest):
     await apply_member_action(creator, "unban", guest)
 
     assert (await get_listed_profile(creator, guest))["status"] == "active"
+
+
+async def test_members_receive_the_invite_that_a_ban_creates(creator, member, guest):
+    socket = await member.connect_socket()
+
+    await apply_member_action(creator, "ban", guest, replaceInvite=True)
+
+    event = await socket.wait_for_event("invite:update")
+    assert event["invite"]["token"] == await creator.get_invite_token()
+
+
+async def insert_messages(backend, sender, message_count):
+    revision = (await sender.get_json(sender.group_path))["revision"]
+    sequence = func.generate_series(revision + 1, revision + message_count).column_valued()
+    values = {
+        "id": func.gen_random_uuid(),
+        "client_id": func.gen_random_uuid(),
+        "group_id": literal(UUID(sender.group_id)),
+        "sender_profile_id": literal(UUID(sender.profile_id)),
+        "sequence": sequence.label("sequence"),
+        "revision": sequence.label("revision"),
+        "body": literal("x"),
+        "search_text": literal("x"),
+        "created_at": func.now(),
+    }
+    await backend.execute_statement(
+        insert(Message).from_select(list(values), select(*values.values()))
+    )
+    await backend.execute_statement(update(Group).values(revision=revision + message_count))
+
+
+async def test_ban_deletes_more_messages_than_a_statement_has_parameters(backend, creator, guest):
+    await insert_messages(backend, guest, message_count=2**15)
+
+    await apply_member_action(creator, "ban", guest, deleteMessages=True)
+
+    assert set(await list_bodies(creator)) == {""}

@@ -126,3 +126,37 @@ async def test_relay_url_requires_a_secret(backend, relay):
 
     with pytest.raises(ValueError, match="PUSH_RELAY_SECRET"):
         create_push_gateway(backend.settings)
+
+
+@pytest.fixture
+async def undelivered_message(backend, creator, recipient, relay):
+    """A message whose notification has failed once, and whose retry is the only pending job."""
+    message = await creator.send_message()
+    await backend.context.flush_batches()
+    backend.adapters.job_queue.pending.clear()
+    relay.statuses = [503]
+    await notify_messages(backend, message)
+    relay.requests.clear()
+    return message
+
+
+async def test_retry_delivers_the_message(backend, relay, undelivered_message):
+    await backend.run_jobs()
+
+    assert [payload["body"] for payload in relay.list_payloads()] == ["Ken: Hello"]
+
+
+async def test_deletion_cancels_the_retry(backend, relay, creator, undelivered_message):
+    await creator.emit_event("message:delete", messageId=undelivered_message["id"])
+
+    await backend.run_jobs()
+
+    assert relay.list_payloads() == []
+
+
+async def test_block_cancels_the_retry(backend, relay, creator, recipient, undelivered_message):
+    await recipient.http.put(f"/blocks/{creator.profile_id}")
+
+    await backend.run_jobs()
+
+    assert relay.list_payloads() == []

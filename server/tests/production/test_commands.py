@@ -6,7 +6,7 @@ import pytest
 from typer.testing import CliRunner
 
 from engawa.cli import cli
-from engawa.jobs.queue import CeleryJobQueue
+from engawa.jobs.queue import CeleryJobQueue, Job
 from engawa.mail.mailer import Mail, MailDeliveryError
 from engawa.mail.smtp import SmtpMailer
 from engawa.main import load_settings
@@ -70,7 +70,7 @@ async def test_mailer_refuses_a_server_without_starttls_by_default(monkeypatch):
         await SmtpMailer(load_settings()).send_mail(MAIL)
 
 
-async def test_worker_retries_refused_mail_and_logs_no_code(backend, environment, inbox):
+async def test_worker_retries_refused_mail_and_logs_no_code_or_address(backend, environment, inbox):
     backend.context.adapters = replace(backend.adapters, job_queue=CeleryJobQueue(backend.settings))
     http = backend.create_client().http
     inbox.pending_refusal_count = 1
@@ -85,6 +85,7 @@ async def test_worker_retries_refused_mail_and_logs_no_code(backend, environment
     code = sign_in.parse_code(message["Subject"])
     assert (await sign_in.verify_code(http, code)).status_code == 200
     assert worker.find_lines(message["Subject"]) == []
+    assert worker.find_lines(sign_in.EMAIL) == []
 
 
 async def test_server_logs_json_without_secrets_and_shuts_down(backend, environment):
@@ -112,3 +113,16 @@ async def test_server_logs_json_without_secrets_and_shuts_down(backend, environm
     assert entries[-1]["event"] == "stopped"
     for secret in (f'"{code}"', authorization_code, client.token, invite_token, "confidential"):
         assert server.find_lines(secret) == []
+
+
+async def test_worker_logs_a_failed_job_without_the_exception_message(backend, environment):
+    # The validation error for this mismatched payload quotes the payload.
+    mail = Mail(recipient="", subject="", text="confidential")
+    await CeleryJobQueue(backend.settings).enqueue_job(Job("convert_video", Mail), mail)
+
+    async with run_process(
+        "engawa", "worker", "--concurrency=1", environment=environment
+    ) as worker:
+        await worker.wait_for_lines("Task convert_video", "ValidationError")
+
+    assert worker.find_lines("confidential") == []

@@ -26,6 +26,8 @@ async def http(environment):
         ("PUBLIC_URL", "https://example.com/chat"),
         ("DATABASE_URL", "localhost"),
         ("WEB_DIRECTORY", "missing"),
+        ("MESSAGE_RATE", "120"),
+        ("MESSAGE_RATE", "0/minute"),
         ("TURN_URLS", "turn:example.com"),
         ("TURN_URLS", '["turn:example.com"]'),
         ("PUSH_RELAY_URL", "https://relay.example.com"),

@@ -17,7 +17,7 @@ class Inbox:
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         if self.pending_refusal_count:
             self.pending_refusal_count -= 1
-            return "451 Try again later"
+            return f"451 <{envelope.rcpt_tos[0]}>: Try again later"
         self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
         return "250 OK"
 

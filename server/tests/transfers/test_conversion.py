@@ -1,8 +1,14 @@
+from uuid import UUID
+
 import pytest
 from sqlalchemy import select
 
 from engawa.moderation.models import Report
+from engawa.moderation.reports import create_report
+from engawa.moderation.schemas import ReportCreate
 from engawa.operator.suspension import find_target
+from engawa.profiles.models import Profile
+from tests.support.calls import start_call
 from tests.support.clients import read_error_code, read_json
 from tests.support.memberships import (
     add_incomplete_member,
@@ -185,3 +191,48 @@ async def test_first_app_member_reopens_a_read_only_group(backend, creator, tran
 
     group = await user.get_json(user.group_path)
     assert (group["currentProfile"]["role"], group["isReadOnly"]) == ("creator", False)
+
+
+async def test_guests_receive_the_invite_of_a_reopened_group(backend, creator, transfer, user):
+    socket = await (await backend.add_guest(creator, "Tom")).connect_socket()
+    await creator.http.delete("/users/me")
+
+    await accept_transfer(user, transfer)
+
+    event = await socket.wait_for_event("invite:update")
+    assert event["invite"]["token"] == await user.get_invite_token()
+
+
+async def test_block_of_the_former_profile_still_stops_calls(creator, member, transfer):
+    await creator.http.put(f"/blocks/{member.profile_id}")
+    await leave_group(member)
+    await accept_transfer(member, transfer)
+
+    await start_call(member, creator)
+
+    assert await creator.get_json("/calls/current") == {"call": None}
+
+
+async def test_blocks_by_the_former_profile_move_to_the_new_one(creator, member, guest, transfer):
+    await member.http.put(f"/blocks/{creator.profile_id}")
+    await member.http.put(f"/blocks/{guest.profile_id}")
+    await leave_group(member)
+
+    await accept_transfer(member, transfer)
+
+    blocks = (await member.get_json("/blocks"))["items"]
+    assert [block["profile"]["id"] for block in blocks] == [creator.profile_id]
+
+
+async def test_report_that_races_with_the_conversion_names_the_account(
+    backend, creator, guest, transfer, user
+):
+    async with backend.context.open_database() as db:
+        reporter = await db.get(Profile, UUID(creator.profile_id))
+        stale_target = await db.get(Profile, UUID(guest.profile_id))
+        await accept_transfer(user, transfer)
+
+        request = ReportCreate(target_profile_id=stale_target.id, reason="spam")
+        report = await create_report(db, reporter.principal_id, request)
+
+        assert (await find_target(db, report)).email == user.email
