@@ -1,11 +1,12 @@
 import {
+  addIncompleteMember,
   addMember,
   callApi,
   createGroup,
   generateEmail,
   sendMessage,
 } from '@engawa/test-support/clients';
-import { makeGroupReadOnly, startJoining } from '@engawa/test-support/groups';
+import { makeGroupReadOnly } from '@engawa/test-support/groups';
 import { generatePhoto, uploadFile } from '@engawa/test-support/media';
 import { getTokyoTime, planMeeting } from '@engawa/test-support/meetings';
 import { executeSql, type ServerInfo } from '@engawa/test-support/server';
@@ -19,7 +20,7 @@ const DESCRIPTION = 'Friendly games every other Saturday. Beginners welcome, boa
 async function createClubs(server: ServerInfo, email: string): Promise<void> {
   const createClub = (name: string) => createGroup(server, { name, email });
   await createClub('Book Circle');
-  await startJoining(await createGroup(server, { name: 'Club de español' }), email);
+  await addIncompleteMember(await createGroup(server, { name: 'Club de español' }), email);
 
   const choir = await createClub('Riverside Choir');
   await sendMessage(choir, 'Thanks, I’ll practice the tenor part');
@@ -116,7 +117,7 @@ scene('group creation', async ({ openApp, server, t, capture }) => {
 scene('profile setup after an invite', async ({ openApp, server, t, capture }) => {
   const { email } = await createGroup(server, { displayName: 'Ken Sato' });
   await createGroup(server, { name: '写真サークル', displayName: 'けん', email });
-  await startJoining(await createGroup(server, { name: 'Riverside Choir' }), email);
+  await addIncompleteMember(await createGroup(server, { name: 'Riverside Choir' }), email);
   const app = await openApp(email);
   await openChat(app, 'Riverside Choir');
   await app.getByRole('textbox').fill('ken');

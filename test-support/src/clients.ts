@@ -85,14 +85,19 @@ export function getInvite(member: Member): Promise<InviteData> {
   return callApi(member, 'GET', `/groups/${member.groupId}/invite`);
 }
 
+/** Returns a user who has accepted the invite and has not chosen a display name. */
+export async function addIncompleteMember(inviter: Member, email?: string): Promise<User> {
+  const user = await signInUser(inviter.server, email);
+  await callApi(user, 'POST', `/invites/${(await getInvite(inviter)).token}/accept`);
+  return user;
+}
+
 export async function addMember(
   inviter: Member,
   displayName = 'Haruka',
   email?: string,
 ): Promise<User & Member> {
-  const user = await signInUser(inviter.server, email);
-  await callApi(user, 'POST', `/invites/${(await getInvite(inviter)).token}/accept`);
-  return completeProfile(user, inviter.groupId, displayName);
+  return completeProfile(await addIncompleteMember(inviter, email), inviter.groupId, displayName);
 }
 
 export async function addGuest(

@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { callApi, getInvite, type Member, signInUser, type User } from './clients';
+import { callApi, type Member, signInUser, type User } from './clients';
 import { executeSql, type ServerInfo } from './server';
 
 /** Returns a user who has created "Go Club" and has not chosen a display name. */
 export async function startGroupCreation(server: ServerInfo): Promise<User> {
   const user = await signInUser(server);
   await callApi(user, 'POST', '/groups', { clientId: randomUUID(), name: 'Go Club' });
-  return user;
-}
-
-/** Returns a user who has accepted the invite and has not chosen a display name. */
-export async function startJoining(inviter: Member, email?: string): Promise<User> {
-  const user = await signInUser(inviter.server, email);
-  await callApi(user, 'POST', `/invites/${(await getInvite(inviter)).token}/accept`);
   return user;
 }
 

@@ -1,5 +1,5 @@
-import { createGroup, signInUser } from '@engawa/test-support/clients';
-import { startGroupCreation, startJoining } from '@engawa/test-support/groups';
+import { addIncompleteMember, createGroup, signInUser } from '@engawa/test-support/clients';
+import { startGroupCreation } from '@engawa/test-support/groups';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openChat } from '../support/navigation';
@@ -106,7 +106,7 @@ describe('Profile setup', () => {
   });
 
   test('a taken name is reported, and another name is accepted', async () => {
-    await startApp(await startJoining(await createGroup(getServer())));
+    await startApp(await addIncompleteMember(await createGroup(getServer())));
     await openChat();
 
     await submitDisplayName('ｋｅｎ');
@@ -118,7 +118,7 @@ describe('Profile setup', () => {
 
   test('a name from another group fills the field', async () => {
     const { email } = await createGroup(getServer(), { name: 'Choir', displayName: 'Haru' });
-    await startApp(await startJoining(await createGroup(getServer()), email));
+    await startApp(await addIncompleteMember(await createGroup(getServer()), email));
     await openChat();
 
     await pressButton('Haru');
