@@ -14,7 +14,7 @@ import { sendDraft } from '../../src/outbox/sendDraft';
 import { selectIsOffline, selectIsOnline } from '../../src/realtime/connectionSlice';
 import { startClient } from '../../src/store/client';
 
-export function createMemoryStorage(values = new Map<string, string>()) {
+function createMemoryStorage(values = new Map<string, string>()) {
   return {
     values,
     getItem: async (key: string) => values.get(key) ?? null,

@@ -1,5 +1,5 @@
 /** Renders an HTML document as A4 pages. Dismissing the system's dialog is not a failure. */
-export interface Printing {
+interface Printing {
   printDocument: (html: string) => Promise<void>;
   sharePdf: (html: string, fileName: string) => Promise<void>;
 }
