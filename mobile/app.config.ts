@@ -42,6 +42,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: light.primaryFill,
     },
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [

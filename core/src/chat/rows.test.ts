@@ -69,6 +69,14 @@ test('an outbox entry whose message has arrived has no row', () => {
   expect(listRowTypes([message], { outboxEntries })).toEqual(['date', 'message']);
 });
 
+test('an outbox entry has a row although newer messages are not loaded', () => {
+  const message = buildMessage(1);
+  const chat = { messages: [message], hasNewer: true, profiles: {} };
+  const outboxEntries = [{ clientId: 'queued', createdAt: message.createdAt }];
+
+  expect(listRowTypes([], { chat, outboxEntries })).toEqual(['date', 'message', 'outbox']);
+});
+
 test('a pending reaction joins the chip that differs only by a variation selector', () => {
   const message = buildMessage(1, { reactions: [{ emoji: '❤\uFE0F', profileIds: ['mia'] }] });
   const change = { type: 'reaction', emoji: '❤', profileId: 'ken', isActive: true };

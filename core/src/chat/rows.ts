@@ -141,14 +141,13 @@ class RowBuilder {
 }
 
 export function buildChatRows(sources: RowSources): ChatRow[] {
-  const { messages, hasNewer } = sources.chat;
+  const { messages } = sources.chat;
   const builder = new RowBuilder(sources);
   messages.forEach((message) => builder.addMessage(message));
-  if (!hasNewer) {
-    sources.outboxEntries
-      .filter(({ clientId }) => !messages.some((message) => message.clientId === clientId))
-      .forEach((entry) => builder.addOutboxEntry(entry));
-  }
+  // Also with `hasNewer`, because the latest messages cannot be loaded offline.
+  sources.outboxEntries
+    .filter(({ clientId }) => !messages.some((message) => message.clientId === clientId))
+    .forEach((entry) => builder.addOutboxEntry(entry));
   return builder.rows;
 }
 

@@ -7,6 +7,7 @@ const ignoreCommand = () => {};
 /** A browser has no ringer, audio routes or foreground service. */
 export const previewCallServices: CallServices = {
   callAudio: {
+    requestHeadsetAccess: () => Promise.resolve(),
     startRingtone: ignoreCommand,
     stopRingtone: ignoreCommand,
     startSession: ignoreCommand,

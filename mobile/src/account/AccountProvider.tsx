@@ -3,6 +3,7 @@ import { selectIsSessionEnded } from '@engawa/core/realtime/connectionSlice';
 import { type Client, startClient } from '@engawa/core/store/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '@/services/ServicesContext';
@@ -90,6 +91,7 @@ export function AccountProvider({ children }: { children: ReactNode }) {
       await deleteAccountRecord(services.secureStorage);
       setState({ status: 'signedOut', reason });
       await client?.eraseStoredData();
+      await Image.clearDiskCache();
     }
 
     return {

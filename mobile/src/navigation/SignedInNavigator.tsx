@@ -30,6 +30,8 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 // A native modal would cover the dialogs, snackbars and incoming calls that the root renders.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;
+// Since iOS 26 the back gesture starts anywhere, which conflicts with a screen's own swipes.
+const EDGE_GESTURE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function SignedInNavigator() {
   return (
@@ -49,12 +51,8 @@ export function SignedInNavigator() {
       <Stack.Screen name="ScanInvite" component={ScanInviteScreen} options={MODAL_OPTIONS} />
       <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
       <Stack.Screen name="AcceptTransfer" component={AcceptTransferScreen} />
-      {/* The full-screen back gesture of iOS would take the swipe that replies to a message. */}
-      <Stack.Screen
-        name="Chat"
-        component={ChatScreen}
-        options={{ fullScreenGestureEnabled: false }}
-      />
+
+      <Stack.Screen name="Chat" component={ChatScreen} options={EDGE_GESTURE_OPTIONS} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="BannedMembers" component={BannedMembersScreen} />
@@ -64,7 +62,7 @@ export function SignedInNavigator() {
       <Stack.Screen
         name="MediaViewer"
         component={MediaViewerScreen}
-        options={{ animation: 'fade' }}
+        options={{ ...EDGE_GESTURE_OPTIONS, animation: 'fade' }}
       />
     </Stack.Navigator>
   );

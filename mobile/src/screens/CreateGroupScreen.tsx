@@ -4,9 +4,9 @@ import { useClientContext } from '@engawa/core/store/hooks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { GroupFields, type GroupFormValues } from '@/components/groups/GroupFields';
 import { SetupStep } from '@/components/groups/SetupStep';
-import { SubmitFooter } from '@/components/groups/SubmitFooter';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { AlertDialog } from '@/components/modals/AlertDialog';
 import { TopAppBar } from '@/components/navigation/TopAppBar';

@@ -2,9 +2,9 @@ import { type GroupData, useUpdateGroupMutation } from '@engawa/core/api/generat
 import { useServerForm } from '@engawa/core/forms/useServerForm';
 import { useTranslation } from 'react-i18next';
 
-import { EditFormScreen } from '@/components/groups/EditFormScreen';
 import { GroupFields, type GroupFormValues } from '@/components/groups/GroupFields';
 import { GroupLoader } from '@/components/groups/GroupLoader';
+import { EditFormScreen } from '@/components/layout/EditFormScreen';
 import type { StackScreenProps } from '@/navigation/types';
 import { playHaptic } from '@/utils/haptics';
 

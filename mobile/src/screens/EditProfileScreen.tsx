@@ -2,8 +2,8 @@ import type { GroupData } from '@engawa/core/api/generated';
 import { useProfileForm } from '@engawa/core/profiles/useProfileForm';
 import { useTranslation } from 'react-i18next';
 
-import { EditFormScreen } from '@/components/groups/EditFormScreen';
 import { GroupLoader } from '@/components/groups/GroupLoader';
+import { EditFormScreen } from '@/components/layout/EditFormScreen';
 import { ProfileFields } from '@/components/profiles/ProfileFields';
 import type { StackScreenProps } from '@/navigation/types';
 import { playHaptic } from '@/utils/haptics';

@@ -1,21 +1,23 @@
 import { type MediaViewerOptions, useMediaViewer } from '@engawa/core/media/useMediaViewer';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { GroupLoader } from '@/components/groups/GroupLoader';
-import { useViewerPlayer } from '@/components/media/viewer/useViewerPlayer';
 import { VideoControls } from '@/components/media/viewer/VideoControls';
 import { ViewerBar } from '@/components/media/viewer/ViewerBar';
 import { ViewerGallery } from '@/components/media/viewer/ViewerGallery';
 import { ViewerHeader } from '@/components/media/viewer/ViewerHeader';
 import { ViewerNotice } from '@/components/media/viewer/ViewerNotice';
 import { ViewerThumbnails } from '@/components/media/viewer/ViewerThumbnails';
+import { useViewerPlayer } from '@/hooks/media/useViewerPlayer';
 import { type StackScreenProps, useAppNavigation } from '@/navigation/types';
 
 function MediaViewer(options: MediaViewerOptions) {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const viewer = useMediaViewer(options);
   const player = useViewerPlayer(viewer);
   const galleryRef = useRef<GalleryRefType>(null);
@@ -26,7 +28,7 @@ function MediaViewer(options: MediaViewerOptions) {
 
   return (
     <View className="flex-1 bg-mediaBackground" onAccessibilityEscape={closeViewer}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <ViewerGallery
         ref={galleryRef}
         viewer={viewer}

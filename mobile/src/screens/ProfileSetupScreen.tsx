@@ -6,10 +6,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { ExitGroupDialog } from '@/components/groups/ExitGroupDialog';
 import { MembershipEndedView } from '@/components/groups/MembershipEndedView';
 import { SetupStep } from '@/components/groups/SetupStep';
-import { SubmitFooter } from '@/components/groups/SubmitFooter';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { AlertDialog } from '@/components/modals/AlertDialog';
 import { TopAppBar } from '@/components/navigation/TopAppBar';

@@ -5,7 +5,13 @@ import {
   ringMember,
   sendCallEvent,
 } from '@engawa/test-support/calls';
-import { addMember, callApi, createGroup, signInUser } from '@engawa/test-support/clients';
+import {
+  addMember,
+  callApi,
+  createGroup,
+  sendMessage,
+  signInUser,
+} from '@engawa/test-support/clients';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { pressHardwareBack } from '../support/deviceEvents';
@@ -212,4 +218,28 @@ test('a dismissed missed call is removed on the server too', async () => {
   await waitFor(async () =>
     expect(await callApi(ken, 'GET', '/calls/missed')).toMatchObject({ items: [] }),
   );
+});
+
+test('headset access is requested before the audio session starts', async () => {
+  const { requestHeadsetAccess, startSession } = (await renderConnectedCall()).services.callAudio;
+
+  expect(requestHeadsetAccess.mock.invocationCallOrder[0]).toBeLessThan(
+    startSession.mock.invocationCallOrder[0],
+  );
+});
+
+test('a message stays unread while the call view covers its chat', async () => {
+  const { ken, haruka } = await createMembers();
+  await sendMessage(ken, 'Call me');
+  await renderApp(ken);
+  await openChat();
+  await screen.findByLabelText('You Call me');
+  await act(() => ringMember(haruka, ken));
+  await screen.findByText('Incoming voice call');
+
+  await act(() => sendMessage(haruka, 'Are you there?'));
+
+  const hidden = { includeHiddenElements: true };
+  await screen.findByLabelText('Haruka Are you there?', hidden);
+  expect(screen.getByLabelText(/Go Club 1 unread/, hidden)).toBeOnTheScreen();
 });

@@ -132,3 +132,13 @@ describe('foregroundService', () => {
     expect(RNBackgroundActions.stop).toHaveBeenCalledTimes(1);
   });
 });
+
+test.each([30, 31])('only Android 12 and later asks for Bluetooth: version %i', async (version) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+
+  await callAudio.requestHeadsetAccess();
+
+  const isRequired = !isIos && version === 31;
+  expect(request.mock.calls).toEqual(isRequired ? [['android.permission.BLUETOOTH_CONNECT']] : []);
+});

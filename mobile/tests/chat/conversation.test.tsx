@@ -306,3 +306,35 @@ describe('read receipts', () => {
     expect(await screen.findByText('Read 1')).toBeOnTheScreen();
   });
 });
+
+describe('the emoji keyboard of the input bar', () => {
+  beforeEach(async () => {
+    await renderChat((await createClub()).ken);
+  });
+
+  async function insertEmoji(emoji: string) {
+    await pressButton('Insert an emoji');
+    await userEvent.press(await screen.findByText(emoji));
+  }
+
+  test('has a labelled tab for each category', async () => {
+    await pressButton('Insert an emoji');
+
+    await userEvent.press(await screen.findByRole('tab', { name: 'Food and drink' }));
+
+    expect(await screen.findByText('🍇')).toBeOnTheScreen();
+  });
+
+  test('inserts consecutive emoji in order at the caret', async () => {
+    const input = await screen.findByLabelText('Message');
+    await fireEventAsync.changeText(input, 'ab');
+    await fireEventAsync(input, 'selectionChange', {
+      nativeEvent: { selection: { start: 1, end: 1 } },
+    });
+
+    await insertEmoji('😀');
+    await insertEmoji('😃');
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('a😀😃b');
+  });
+});

@@ -3,7 +3,7 @@ import { sendMessage } from '@engawa/test-support/clients';
 import { fireEventAsync, screen, userEvent, within } from '@testing-library/react-native';
 
 import { getServer } from '../support/server';
-import { pressButton, scrollList } from '../support/userActions';
+import { pressButton, scrollList, submitMessage } from '../support/userActions';
 import { createClub, renderChat } from './chatSetup';
 
 const OLD_MESSAGE = 'practice room B';
@@ -44,6 +44,35 @@ test('a quote jumps to an original that is not loaded', async () => {
   await userEvent.press(await screen.findByLabelText('Go to the original message'));
 
   await expectOldMessageHighlighted();
+});
+
+describe('a message sent offline from old history', () => {
+  async function submitFromOldHistory() {
+    const { proxy, disconnectNetwork } = await renderLongChat();
+    await userEvent.press(await screen.findByLabelText('Go to the original message'));
+    await expectOldMessageHighlighted();
+    await disconnectNetwork();
+    await submitMessage('Still room B?');
+    return proxy;
+  }
+
+  test('is shown as waiting at the end of the loaded page', async () => {
+    await submitFromOldHistory();
+
+    await scrollList('messageList', 3000);
+
+    expect(await screen.findByText('Waiting')).toBeOnTheScreen();
+  });
+
+  test('follows the latest messages after reconnecting', async () => {
+    const proxy = await submitFromOldHistory();
+    await screen.findByText('Retry');
+
+    proxy.setMode('online');
+
+    expect(await screen.findByText('As I said')).toBeOnTheScreen();
+    expect(await screen.findByText('Still room B?')).toBeOnTheScreen();
+  });
 });
 
 test('a search starts at two characters', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { TextField } from '@/components/forms/TextField';
@@ -91,6 +91,15 @@ describe('AlertDialog', () => {
     await pressButton(label);
 
     expect(handlers[handlerName]).toHaveBeenCalledTimes(1);
+  });
+
+  test('scrolls its text without its buttons', async () => {
+    await renderDialog();
+
+    const scrollView = within(screen.getByTestId('dialogText'));
+
+    expect(scrollView.getByText('Leave?')).toBeOnTheScreen();
+    expect(scrollView.queryAllByRole('button')).toHaveLength(0);
   });
 
   test('closes on the hardware back button', async () => {

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { AlertDialog } from '@/components/modals/AlertDialog';
 import { BottomTabBar } from '@/components/navigation/BottomTabBar';
@@ -29,6 +29,32 @@ test('BottomTabBar opens and selects the pressed tab', async () => {
 
   expect(screen.getByRole('tab', { name: 'Meetings' })).toBeSelected();
   expect(screen.getByText('Meetings content')).toBeOnTheScreen();
+});
+
+test('a dialog closes when another screen opens above its own', async () => {
+  const Stack = createNativeStackNavigator();
+  const onClose = jest.fn();
+  const renderHome = jest.fn((_props) => (
+    <AlertDialog
+      isOpen
+      title="Leave?"
+      message=""
+      confirmLabel="Leave"
+      onConfirm={jest.fn()}
+      onClose={onClose}
+    />
+  ));
+  await renderWithProviders(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Home">{renderHome}</Stack.Screen>
+      <Stack.Screen name="Chat">{() => null}</Stack.Screen>
+    </Stack.Navigator>,
+  );
+  const [{ navigation }] = renderHome.mock.lastCall;
+
+  await act(async () => navigation.push('Chat'));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 describe('useDiscardPrompt', () => {

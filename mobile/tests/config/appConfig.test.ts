@@ -80,6 +80,7 @@ test('the Android manifest requests only permissions that the app uses', () => {
   expect(permissionNames.sort()).toEqual([
     'ACCESS_NETWORK_STATE',
     'BLUETOOTH',
+    'BLUETOOTH_CONNECT',
     'CAMERA',
     'FOREGROUND_SERVICE_MICROPHONE',
     'INTERNET',

@@ -1,4 +1,5 @@
-import { addGuest, createGroup, sendEvent } from '@engawa/test-support/clients';
+import { ringMember } from '@engawa/test-support/calls';
+import { addGuest, addMember, createGroup, sendEvent } from '@engawa/test-support/clients';
 import { generatePhoto, generatePortraitVideo, sendFiles } from '@engawa/test-support/media';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -86,6 +87,17 @@ describe('the viewer', () => {
 
     expect(getPlayer().source.headers).toEqual({ Authorization: `Bearer ${ken.token}` });
     expect(getPlayer().playing).toBe(false);
+  });
+
+  test('pauses a video for an incoming call', async () => {
+    const { ken } = await renderChatWithFiles([videoPath]);
+    await pressButton('Video 1 of 1');
+    await screen.findByLabelText('Pause');
+    const player = getPlayer();
+
+    await act(async () => ringMember(await addMember(ken), ken));
+
+    await waitFor(() => expect(player.playing).toBe(false));
   });
 
   test('seeks to the position of the slider', async () => {

@@ -34,6 +34,7 @@ function createFakeForegroundService() {
 export function createFakeCallServices() {
   return {
     callAudio: {
+      requestHeadsetAccess: jest.fn(async () => {}),
       startRingtone: jest.fn(),
       stopRingtone: jest.fn(),
       startSession: jest.fn(),

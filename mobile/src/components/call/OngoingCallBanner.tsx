@@ -33,7 +33,7 @@ export function OngoingCallBanner({ call }: { call: VisibleCall }) {
           style={{ paddingTop: insets.top }}
           onPress={() => call.session.setMinimized(false)}
         >
-          <View className="min-h-9 flex-row items-center gap-2 pl-4 pr-2">
+          <View className="min-h-11 flex-row items-center gap-2 pl-4 pr-2">
             <Icon name={call.isMuted ? 'mic-off' : 'call'} size={16} color="textOnFill" />
             <View className="flex-1 flex-row gap-2">
               <AppText {...TEXT_PROPS} className="shrink">

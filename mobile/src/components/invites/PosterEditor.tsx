@@ -8,10 +8,10 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { InlineAlert } from '@/components/feedback/InlineAlert';
 import { AppButton } from '@/components/ui/AppButton';
+import { usePosterExport } from '@/hooks/invites/usePosterExport';
 
 import { PosterLanguagePicker } from './PosterLanguagePicker';
 import { PosterPreview } from './PosterPreview';
-import { usePosterExport } from './usePosterExport';
 
 const SCREEN_MARGIN = 16;
 /** The preview's width as a fraction of the window's height. The page then fits most screens. */

@@ -9,8 +9,6 @@ import { useAppNavigation } from '@/navigation/types';
 import { AttachmentTile } from './AttachmentTile';
 import { MediaGrid } from './MediaGrid';
 
-const LONG_PRESS_DELAY_MS = 300;
-
 interface AttachmentGridProps {
   message: MessageData;
   width: number;
@@ -39,7 +37,6 @@ export function AttachmentGrid({ message, width, onLongPress }: AttachmentGridPr
           isCovered={hiddenCount > 0}
           accessibilityActions={[{ name: 'longpress', label: t('chat.message.actions') }]}
           onAccessibilityAction={onLongPress}
-          delayLongPress={LONG_PRESS_DELAY_MS}
           onLongPress={onLongPress}
           onPress={() => openViewer(index)}
         />

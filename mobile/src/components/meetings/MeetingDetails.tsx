@@ -1,28 +1,18 @@
 import type { MeetingData } from '@engawa/core/api/generated';
 import { useDateFormats } from '@engawa/core/i18n/useDateFormats';
 import { splitLinks } from '@engawa/core/text/links';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { TextLink } from '@/components/ui/TextLink';
+import { useLinkOpener } from '@/hooks/useLinkOpener';
 
 import { DateTile } from './DateTile';
 
-function TextLink({ url }: { url: string }) {
-  return (
-    <AppText
-      role="link"
-      variant="bodyMedium"
-      color="primaryForeground"
-      className="underline"
-      onPress={() => void Linking.openURL(url)}
-    >
-      {url}
-    </AppText>
-  );
-}
-
 function DetailRow({ icon, content }: { icon: IconName; content: string | null }) {
+  const openLink = useLinkOpener();
+
   if (!content) {
     return null;
   }
@@ -31,7 +21,13 @@ function DetailRow({ icon, content }: { icon: IconName; content: string | null }
       <Icon name={icon} size={20} />
       <AppText selectable variant="bodyMedium" className="flex-1">
         {splitLinks(content).map(({ text, isLink }, index) =>
-          isLink ? <TextLink key={index} url={text} /> : text,
+          isLink ? (
+            <TextLink key={index} variant="bodyMedium" onPress={() => openLink(text)}>
+              {text}
+            </TextLink>
+          ) : (
+            text
+          ),
         )}
       </AppText>
     </View>

@@ -9,9 +9,9 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { AlertDialog } from '@/components/modals/AlertDialog';
 import { TopAppBar } from '@/components/navigation/TopAppBar';
 import { AppButton } from '@/components/ui/AppButton';
+import { useMeetingEditor } from '@/hooks/meetings/useMeetingEditor';
 
 import { ScheduleFields } from './ScheduleFields';
-import { useMeetingEditor } from './useMeetingEditor';
 
 export function MeetingEditor({ group }: { group: GroupData }) {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import type { ModerationRequest } from '@engawa/core/moderation/moderationReques
 import { useTranslation } from 'react-i18next';
 
 import { SheetAction } from '@/components/modals/SheetAction';
-import { useUnblockWithSnackbar } from '@/components/moderation/useUnblockWithSnackbar';
 import type { IconName } from '@/components/ui/Icon';
+import { useUnblockWithSnackbar } from '@/hooks/moderation/useUnblockWithSnackbar';
 
 const ACTION_ICONS: Record<MemberAction, IconName> = {
   report: 'flag',

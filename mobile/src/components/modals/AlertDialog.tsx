@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
@@ -52,6 +52,7 @@ function DialogContent({
 }: AlertDialogProps) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
   useAnnouncement(title);
 
   useEffect(() => {
@@ -61,20 +62,28 @@ function DialogContent({
   }, [isDestructive]);
 
   return (
-    <ScrollView
+    <View
       role="alertdialog"
-      alwaysBounceVertical={false}
-      className="grow-0 rounded-sheet bg-backgroundElevated"
-      contentContainerClassName="gap-2 p-6"
+      className="overflow-hidden rounded-sheet bg-backgroundElevated"
       style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
     >
-      <AppText role="heading" variant="headlineSmall">
-        {title}
-      </AppText>
-      <AppText color="textMuted">{message}</AppText>
-      {children}
-      {error ? <InlineAlert message={error} className="mt-2" /> : null}
-      <View className="mt-4 gap-2">
+      <ScrollView
+        ref={scrollRef}
+        testID="dialogText"
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        className="grow-0"
+        contentContainerClassName="gap-2 px-6 pb-3 pt-6"
+        onContentSizeChange={() => error && scrollRef.current?.scrollToEnd()}
+      >
+        <AppText role="heading" variant="headlineSmall">
+          {title}
+        </AppText>
+        <AppText color="textMuted">{message}</AppText>
+        {children}
+        {error ? <InlineAlert message={error} className="mt-2" /> : null}
+      </ScrollView>
+      <View className="gap-2 px-6 pb-6 pt-3">
         <AppButton
           variant={isDestructive ? 'destructive' : 'filled'}
           label={confirmLabel}
@@ -90,7 +99,7 @@ function DialogContent({
           />
         )}
       </View>
-    </ScrollView>
+    </View>
   );
 }
 

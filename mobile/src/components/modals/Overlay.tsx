@@ -1,9 +1,11 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
 import {
   createContext,
   type Dispatch,
   type ReactNode,
   type SetStateAction,
+  useContext,
   useEffect,
   useEffectEvent,
   useId,
@@ -39,7 +41,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
 interface OverlayProps {
   /** False during an exit animation, when the content is visible but takes no input. */
   isOpen: boolean;
-  /** Called for Android's back button and VoiceOver's escape gesture. */
+  /** Called for Android's back button, VoiceOver's escape gesture and the screen's loss of focus. */
   onClose: () => void;
   /** Rendered in a portal, so it has no access to the contexts of its screen, such as the route. */
   children: ReactNode;
@@ -49,6 +51,7 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps) {
   const overlayId = useId();
   const { openIds, setOpenIds } = useRequiredContext(OverlayStackContext, 'OverlayStackContext');
   const isCovered = openIds.slice(0, -1).includes(overlayId);
+  const screenNavigation = useContext(NavigationContext);
   const requestClose = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -66,6 +69,13 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps) {
       setOpenIds((ids) => ids.filter((id) => id !== overlayId));
     };
   }, [isOpen, overlayId, setOpenIds]);
+
+  // A link or a notification can open another screen, which the overlay would otherwise cover.
+  useEffect(() => {
+    if (isOpen) {
+      return screenNavigation?.addListener('blur', () => requestClose());
+    }
+  }, [isOpen, screenNavigation]);
 
   return (
     <Portal>

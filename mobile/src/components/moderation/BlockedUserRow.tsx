@@ -3,9 +3,9 @@ import { getProfileName } from '@engawa/core/profiles/names';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '@/components/ui/AppButton';
+import { useUnblockWithSnackbar } from '@/hooks/moderation/useUnblockWithSnackbar';
 
 import { RestrictedProfileRow } from './RestrictedProfileRow';
-import { useUnblockWithSnackbar } from './useUnblockWithSnackbar';
 
 export function BlockedUserRow({ block: { profile, groupName } }: { block: BlockData }) {
   const { t } = useTranslation();

@@ -7,6 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useSnackbarOffset } from '@/hooks/useSnackbar';
 
+import { TabList } from './TabList';
+
 const TAB_BAR_HEIGHT = 56;
 
 interface BottomTabBarProps extends NavigatorTabBarProps {
@@ -25,8 +27,7 @@ export function BottomTabBar({ state, descriptors, navigation, insets, icons }: 
   }
 
   return (
-    <View
-      role="tablist"
+    <TabList
       className="flex-row border-t border-separatorLine bg-backgroundBar px-3"
       style={{ paddingBottom: insets.bottom }}
     >
@@ -63,6 +64,6 @@ export function BottomTabBar({ state, descriptors, navigation, insets, icons }: 
           </AppPressable>
         );
       })}
-    </View>
+    </TabList>
   );
 }

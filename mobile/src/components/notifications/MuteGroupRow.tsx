@@ -4,8 +4,7 @@ import { useAppDispatch, useAppSelector } from '@engawa/core/store/hooks';
 import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@/components/lists/SwitchRow';
-
-import { useOptimisticSwitch } from './useOptimisticSwitch';
+import { useOptimisticSwitch } from '@/hooks/useOptimisticSwitch';
 
 export function MuteGroupRow({ groupId }: { groupId: string }) {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import { useGetCurrentUserQuery } from '@engawa/core/api/generated';
 
 import { PermissionSheet } from '@/components/modals/PermissionSheet';
+import { useBadgeCount } from '@/hooks/notifications/useBadgeCount';
+import { useNotificationDelivery } from '@/hooks/notifications/useNotificationDelivery';
+import { useNotificationDismissal } from '@/hooks/notifications/useNotificationDismissal';
+import { useNotificationTaps } from '@/hooks/notifications/useNotificationTaps';
 import { usePermission } from '@/hooks/usePermission';
+import { getRouteGroupId } from '@/navigation/useRootNavigation';
+import { useVisibleRoute } from '@/navigation/useVisibleRoute';
 
 import { NotificationPrompt } from './NotificationPrompt';
-import { useBadgeCount } from './useBadgeCount';
-import { useNotificationDelivery } from './useNotificationDelivery';
-import { useNotificationDismissal } from './useNotificationDismissal';
-import { useNotificationTaps } from './useNotificationTaps';
-import { getRouteGroupId } from './useRootNavigation';
-import { useVisibleRoute } from './useVisibleRoute';
 
 /** Render it after the navigator, which must be mounted for the tap that launched the app. */
 export function NotificationHandler() {

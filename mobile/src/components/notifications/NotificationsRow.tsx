@@ -9,9 +9,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@/components/lists/SwitchRow';
 import { PermissionSheet } from '@/components/modals/PermissionSheet';
+import { useOptimisticSwitch } from '@/hooks/useOptimisticSwitch';
 import { usePermission } from '@/hooks/usePermission';
-
-import { useOptimisticSwitch } from './useOptimisticSwitch';
 
 export function NotificationsRow() {
   const { t } = useTranslation();

@@ -1,30 +1,16 @@
-import type { ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { TextLink } from '@/components/ui/TextLink';
 import { useLegalDocuments } from '@/hooks/useLegalDocuments';
-
-function DocumentLink({ onPress, children }: { onPress: () => void; children?: ReactNode }) {
-  return (
-    <AppText
-      role="link"
-      variant="bodySmall"
-      color="primaryForeground"
-      className="underline"
-      onPress={onPress}
-    >
-      {children}
-    </AppText>
-  );
-}
 
 export function LegalConsent() {
   const { t } = useTranslation();
   const { openDocument, languageNote } = useLegalDocuments();
   const links = {
-    terms: <DocumentLink onPress={() => openDocument('terms')} />,
-    privacy: <DocumentLink onPress={() => openDocument('privacy')} />,
+    terms: <TextLink variant="bodySmall" onPress={() => openDocument('terms')} />,
+    privacy: <TextLink variant="bodySmall" onPress={() => openDocument('privacy')} />,
   };
 
   return (

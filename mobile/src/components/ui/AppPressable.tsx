@@ -1,6 +1,7 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 const MIN_TARGET_SIZE = 44;
+const LONG_PRESS_DELAY_MS = 300;
 
 export interface AppPressableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** NativeWind's native runtime drops the function form. */
@@ -18,6 +19,7 @@ export function AppPressable({ className = '', onPress, ...pressableProps }: App
   return (
     <Pressable
       role="button"
+      delayLongPress={LONG_PRESS_DELAY_MS}
       className={`active:opacity-70 ${className}`}
       onPress={() => onPress?.()}
       {...pressableProps}

@@ -30,6 +30,7 @@ export function AppText({
     <Text
       lang={language}
       accessibilityLanguage={language}
+      lineBreakStrategyIOS="hangul-word"
       style={[{ ...typeStyle, fontWeight, color: colors[color] }, style]}
       {...textProps}
     />

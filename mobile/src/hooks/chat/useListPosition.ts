@@ -7,6 +7,8 @@ import type { ScrollTarget } from './useScrollTarget';
 
 /** FlashList returns to `initialScrollIndex` on each commit for 100 ms after it loads. */
 const INITIAL_SCROLL_DURATION_MS = 150;
+/** Rows this close to the visible ones are already measured. */
+const MEASURED_ROW_COUNT = 2;
 
 /** Returns undefined for the end of the list. */
 function findTargetIndex(rows: ChatRow[], target: ScrollTarget): number | undefined {
@@ -33,10 +35,22 @@ export function useListPosition(rows: ChatRow[], target: ScrollTarget) {
     }
   }, [phase]);
 
+  // FlashList's own `scrollToEnd` throws from a timer if the list unmounts during the scroll.
+  async function scrollToEnd() {
+    const list = listRef.current;
+    const lastIndex = rows.length - 1;
+    if (list && lastIndex - list.computeVisibleIndices().endIndex > MEASURED_ROW_COUNT) {
+      await list.scrollToIndex({ index: lastIndex, animated });
+    }
+    // The native content size includes a new row from the next frame.
+    await new Promise(requestAnimationFrame);
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated });
+  }
+
   const scrollToTarget = useEffectEvent(async () => {
     const index = findTargetIndex(rows, target);
     if (target.type === 'latest') {
-      listRef.current?.scrollToEnd({ animated });
+      await scrollToEnd();
     } else if (target.type === 'message' && index !== undefined) {
       await listRef.current?.scrollToIndex({ index, animated, viewPosition: 0.5 });
     }

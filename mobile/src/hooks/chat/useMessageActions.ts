@@ -10,8 +10,9 @@ import { useAppDispatch } from '@engawa/core/store/hooks';
 import { setStringAsync } from 'expo-clipboard';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, type TextInput, type View } from 'react-native';
+import { type TextInput, type View } from 'react-native';
 
+import { useLinkOpener } from '@/hooks/useLinkOpener';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { playHaptic } from '@/utils/haptics';
 
@@ -36,6 +37,7 @@ export function useMessageActions(showPage: (request: PageRequest) => void) {
   const getErrorText = useErrorText();
   const dispatch = useAppDispatch();
   const { showSnackbar } = useSnackbar();
+  const openLink = useLinkOpener();
   const inputRef = useRef<TextInput>(null);
   const [modal, setModal] = useState<MessageModal | null>(null);
   const [editedMessage, setEditedMessage] = useState<MessageData | null>(null);
@@ -85,9 +87,9 @@ export function useMessageActions(showPage: (request: PageRequest) => void) {
       },
       deleteMessage: (message) => void dispatch(deleteMessage(message.id)).catch(showError),
       jumpToMessage: (sequence) => showPage({ aroundSequence: sequence }),
-      openLink: (url) => void Linking.openURL(url).catch(showError),
+      openLink,
     };
-  }, [dispatch, getErrorText, showPage, showSnackbar, t]);
+  }, [dispatch, getErrorText, openLink, showPage, showSnackbar, t]);
 
   return { actions, modal, inputRef, editedMessage, setEditedMessage };
 }

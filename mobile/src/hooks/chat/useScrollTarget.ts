@@ -11,10 +11,12 @@ export function useScrollTarget(loadPage: (request: PageRequest) => Promise<bool
 
   const showPage = useCallback(
     (request: PageRequest) => {
+      // The outbox rows are at the end of the list even if the page fails to load.
+      if (request === 'latest') {
+        setScrollTarget({ type: 'latest' });
+      }
       void loadPage(request).then((isLoaded) => {
-        if (isLoaded && request === 'latest') {
-          setScrollTarget({ type: 'latest' });
-        } else if (isLoaded && typeof request === 'object') {
+        if (isLoaded && typeof request === 'object') {
           setScrollTarget({ type: 'message', sequence: request.aroundSequence });
         }
       });

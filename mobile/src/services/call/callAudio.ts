@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 
 import type { CallAudio } from './types';
@@ -6,8 +6,14 @@ import type { CallAudio } from './types';
 // iOS has no API for the user's ringtone or a ringback tone. `_BUNDLE_` plays assets/sounds.
 const RINGTONE = Platform.OS === 'ios' ? '_BUNDLE_' : '_DEFAULT_';
 const RINGBACK = Platform.OS === 'ios' ? '_BUNDLE_' : '_DTMF_';
+const ANDROID_12_API_LEVEL = 31;
 
 export const callAudio: CallAudio = {
+  async requestHeadsetAccess() {
+    if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {
+      await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+    }
+  },
   startRingtone(durationSeconds) {
     // The library plays the pattern once, so the pattern covers the whole duration.
     const vibrationPattern = [0, ...Array.from({ length: durationSeconds }, () => 1000)];

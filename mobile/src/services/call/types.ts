@@ -35,6 +35,8 @@ export interface WebRtc {
 }
 
 export interface CallAudio {
+  /** Call it before `startSession`. After a denial, the call uses no Bluetooth headset. */
+  requestHeadsetAccess: () => Promise<void>;
   /** Rings and vibrates, as far as the device's ringer mode allows. */
   startRingtone: (durationSeconds: number) => void;
   stopRingtone: () => void;

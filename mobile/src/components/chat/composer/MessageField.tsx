@@ -1,9 +1,10 @@
 import { TYPE_SCALE } from '@engawa/core/theme/typography';
-import { type RefObject, useRef, useState } from 'react';
+import { type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { useTextInsertion } from '@/hooks/chat/useTextInsertion';
 import { useThemeColors } from '@/theme/useThemeColors';
 
 import { EmojiPanel } from '../menu/EmojiPanel';
@@ -32,13 +33,12 @@ export function MessageField({ inputRef, value, onChangeText }: MessageFieldProp
   const colors = useThemeColors();
   const { fontScale, height: windowHeight } = useWindowDimensions();
   const [isEmojiPanelOpen, setIsEmojiPanelOpen] = useState(false);
-  const selection = useRef({ start: Infinity, end: Infinity });
+  const { changeText, insertText, recordSelection } = useTextInsertion(value, onChangeText);
   const linesHeight = MAX_LINE_COUNT * lineHeight * fontScale + 2 * VERTICAL_PADDING;
   const maxHeight = Math.min(linesHeight, windowHeight / 4);
 
   function insertEmoji(emoji: string) {
-    const { start, end } = selection.current;
-    onChangeText(value.slice(0, start) + emoji + value.slice(end));
+    insertText(emoji);
     inputRef.current?.focus();
   }
 
@@ -53,10 +53,8 @@ export function MessageField({ inputRef, value, onChangeText }: MessageFieldProp
         cursorColor={colors.primaryForeground}
         value={value}
         style={[INPUT_STYLE, { maxHeight, color: colors.textPrimary }]}
-        onChangeText={onChangeText}
-        onSelectionChange={({ nativeEvent }) => {
-          selection.current = nativeEvent.selection;
-        }}
+        onChangeText={changeText}
+        onSelectionChange={recordSelection}
       />
       <IconButton
         icon="mood"

@@ -3,7 +3,6 @@ import type { PageRequest } from '@engawa/core/chat/messageWindow';
 import { type ChatRow, getRowSequence } from '@engawa/core/chat/rows';
 import { isJumpRequest, type useChat } from '@engawa/core/chat/useChat';
 import { useReadTracking } from '@engawa/core/receipts/useReadTracking';
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import { END_THRESHOLD, useListEnd } from '@/hooks/chat/useListEnd';
 import { useListPosition } from '@/hooks/chat/useListPosition';
 import type { MessageActions } from '@/hooks/chat/useMessageActions';
 import type { ScrollTarget } from '@/hooks/chat/useScrollTarget';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 import { ChatListRow } from './ChatListRow';
 import { PagingStatus } from './PagingStatus';
@@ -52,7 +52,7 @@ export function MessageList({
     rows,
     scrollTarget,
   );
-  const setVisibleRows = useReadTracking(group.id, useIsFocused());
+  const setVisibleRows = useReadTracking(group.id, useIsScreenVisible());
   const { isAtEnd, updateIsAtEnd, handleLayout } = useListEnd(listRef);
   const isJumping = paging !== null && !paging.error && isJumpRequest(paging.request);
   const isSettled = !isPositioning && !isJumping && !chat.isCatchingUp;
@@ -60,7 +60,9 @@ export function MessageList({
   const canLoadPage = (request: PageRequest) =>
     !isPositioning && (!paging || (paging.error !== null && paging.request !== request));
   const loadOlder = hasOlder && canLoadPage('older') ? () => showPage('older') : undefined;
-  const loadNewer = hasNewer && canLoadPage('newer') ? () => showPage('newer') : undefined;
+  // `newer` would replace a failed `latest` as the request that Retry repeats.
+  const loadNewer =
+    hasNewer && canLoadPage('newer') && canLoadPage('latest') ? () => showPage('newer') : undefined;
 
   // `onViewableItemsChanged` compares indexes, so it would miss a row that replaces another.
   function reportVisibleRows() {

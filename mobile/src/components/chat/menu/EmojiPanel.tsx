@@ -1,15 +1,21 @@
 import type { ThemeColors } from '@engawa/core/theme/colors';
 import type { TFunction } from 'i18next';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmojiKeyboard } from 'rn-emoji-keyboard';
+import { EmojiKeyboard, emojisByCategory } from 'rn-emoji-keyboard';
 
+import { ScrimOverlay } from '@/components/modals/ScrimOverlay';
 import { useThemeColors } from '@/theme/useThemeColors';
 
-import { ScrimOverlay } from './ScrimOverlay';
+import { type EmojiCategory, EmojiCategoryTabs } from './EmojiCategoryTabs';
 
-const KEYBOARD_STYLES = { container: { shadowOpacity: 0, elevation: 0 } };
+const KEYBOARD_STYLES = {
+  container: { shadowOpacity: 0, elevation: 0 },
+  // The library's own tabs are 28 points wide and take no accessibility label.
+  category: { container: { display: 'none' } },
+} as const;
 
 // The library has no Chinese translation of its own.
 function buildCategoryNames(t: TFunction) {
@@ -33,12 +39,6 @@ function buildKeyboardTheme(colors: ThemeColors) {
     container: colors.backgroundElevated,
     header: colors.textMuted,
     skinTonesContainer: colors.neutralContainer,
-    category: {
-      icon: colors.textMuted,
-      iconActive: colors.primaryForeground,
-      container: colors.neutralContainer,
-      containerActive: colors.backgroundElevated,
-    },
   };
 }
 
@@ -53,6 +53,7 @@ export function EmojiPanel({ isOpen, onSelect, onClose }: EmojiPanelProps) {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const [category, setCategory] = useState<EmojiCategory>('smileys_emotion');
 
   return (
     <ScrimOverlay isOpen={isOpen} onClose={onClose}>
@@ -61,7 +62,10 @@ export function EmojiPanel({ isOpen, onSelect, onClose }: EmojiPanelProps) {
         style={{ paddingBottom: insets.bottom }}
       >
         <EmojiKeyboard
+          key={category}
           disableSafeArea
+          enableCategoryChangeGesture={false}
+          emojisByCategory={emojisByCategory.filter(({ title }) => title === category)}
           categoryPosition="bottom"
           translation={buildCategoryNames(t)}
           theme={buildKeyboardTheme(colors)}
@@ -71,6 +75,7 @@ export function EmojiPanel({ isOpen, onSelect, onClose }: EmojiPanelProps) {
             onSelect(emoji);
           }}
         />
+        <EmojiCategoryTabs selectedCategory={category} onSelect={setCategory} />
       </View>
     </ScrimOverlay>
   );

@@ -37,10 +37,10 @@ export function MenuActionList({ row, sections, onSelect }: MenuActionListProps)
     return (
       <AppPressable
         key={action}
-        className={`min-h-11 flex-row items-center gap-3 border-separatorLine px-4 py-2 ${index > 0 ? 'border-t' : ''}`}
+        className={`min-h-11 flex-row items-center justify-between gap-3 border-separatorLine px-4 py-2 ${index > 0 ? 'border-t' : ''}`}
         onPress={() => onSelect(action)}
       >
-        <AppText color={color} className="shrink grow">
+        <AppText color={color} className="shrink">
           {t(`chat.menu.${action}`, labelValues)}
         </AppText>
         <Icon name={ACTION_ICONS[action]} size={22} color={color} />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AlertDialog } from '@/components/modals/AlertDialog';
 import { ModalSheet } from '@/components/modals/ModalSheet';
+import { ScrimOverlay } from '@/components/modals/ScrimOverlay';
 import { ModerationFlow } from '@/components/moderation/ModerationFlow';
 import type { MessageActions, MessageModal } from '@/hooks/chat/useMessageActions';
 
@@ -13,7 +14,6 @@ import { EmojiPanel } from './EmojiPanel';
 import { MessageContextMenu } from './MessageContextMenu';
 import { ReactionList } from './ReactionList';
 import { ReadByList } from './ReadByList';
-import { ScrimOverlay } from './ScrimOverlay';
 
 interface MessageModalsProps {
   group: GroupData;

@@ -13,8 +13,6 @@ import { useMessageWidth } from '@/hooks/chat/useMessageWidth';
 import { MessageText } from './MessageText';
 import { QuotedMessage } from './QuotedMessage';
 
-const LONG_PRESS_DELAY_MS = 300;
-
 export interface MessageBubbleProps {
   row: MessageRow | OutboxRow;
   actions: MessageActions;
@@ -90,7 +88,6 @@ export function MessageBubble({
       onAccessibilityAction={({ nativeEvent }) =>
         screenReaderActions.find(({ name }) => name === nativeEvent.actionName)?.run?.()
       }
-      delayLongPress={LONG_PRESS_DELAY_MS}
       className={`shrink gap-1 rounded-message ${frameClassName} ${getBubbleClassName(isOwn, row.isFirstInGroup, isBeingEdited)}`}
       style={{ maxWidth }}
       onLongPress={onOpenMenu}
@@ -98,7 +95,6 @@ export function MessageBubble({
       {quote && (
         <AppPressable
           aria-label={t('chat.quote.showOriginal')}
-          delayLongPress={LONG_PRESS_DELAY_MS}
           className="-mx-1"
           onPress={showOriginal}
           onLongPress={onOpenMenu}

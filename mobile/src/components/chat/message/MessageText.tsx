@@ -2,6 +2,7 @@ import { splitLinks } from '@engawa/core/text/links';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
+import { TextLink } from '@/components/ui/TextLink';
 
 interface MessageTextProps {
   body: string;
@@ -18,16 +19,9 @@ export function MessageText({ body, isEdited, onOpenLink, onLongPress }: Message
     <AppText>
       {splitLinks(body).map(({ text, isLink }, index) =>
         isLink ? (
-          <AppText
-            key={index}
-            role="link"
-            color="primaryForeground"
-            className="underline"
-            onPress={() => onOpenLink(text)}
-            onLongPress={onLongPress}
-          >
+          <TextLink key={index} onPress={() => onOpenLink(text)} onLongPress={onLongPress}>
             {text}
-          </AppText>
+          </TextLink>
         ) : (
           text
         ),

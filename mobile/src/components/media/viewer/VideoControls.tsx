@@ -7,9 +7,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
+import { usePlayback } from '@/hooks/media/usePlayback';
 import { useThemeColors } from '@/theme/useThemeColors';
-
-import { usePlayback } from './usePlayback';
 
 function TimeText({ seconds }: { seconds: number }) {
   return (

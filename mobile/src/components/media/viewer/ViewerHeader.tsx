@@ -6,8 +6,7 @@ import { ProfileAvatar } from '@/components/avatars/ProfileAvatar';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
-
-import { useShareAttachment } from './useShareAttachment';
+import { useShareAttachment } from '@/hooks/media/useShareAttachment';
 
 export function ViewerHeader({
   viewer,

@@ -3,14 +3,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '@/components/layout/FormScreen';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { AlertDialog } from '@/components/modals/AlertDialog';
 import { TopAppBar } from '@/components/navigation/TopAppBar';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { useAppNavigation } from '@/navigation/types';
 
-import { SubmitFooter } from './SubmitFooter';
+import { FormScreen } from './FormScreen';
 
 interface EditFormScreenProps {
   title: string;

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { Overlay } from '@/components/modals/Overlay';
 import { usePresence } from '@/hooks/usePresence';
 import { DURATIONS_MS, EASE_OUT } from '@/theme/motion';
+
+import { Overlay } from './Overlay';
 
 const ENTER_DURATION_MS = 200;
 

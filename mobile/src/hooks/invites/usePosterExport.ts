@@ -1,10 +1,9 @@
 import type { Poster } from '@engawa/core/invites/poster';
 import { useState } from 'react';
 
+import { renderPosterHtml } from '@/components/invites/posterHtml';
 import { useServices } from '@/services/ServicesContext';
 import { playHaptic } from '@/utils/haptics';
-
-import { renderPosterHtml } from './posterHtml';
 
 const PDF_FILE_NAME = 'engawa-invite.pdf';
 

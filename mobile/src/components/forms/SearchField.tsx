@@ -1,5 +1,4 @@
 import { TYPE_SCALE } from '@engawa/core/theme/typography';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -10,32 +9,42 @@ const { fontSize } = TYPE_SCALE.bodyLarge;
 const INPUT_STYLE = {
   flex: 1,
   minWidth: 0,
-  minHeight: 40,
+  minHeight: 44,
   paddingHorizontal: 8,
   paddingVertical: 0,
   fontSize,
 };
 
 interface SearchFieldProps {
+  label: string;
+  clearLabel: string;
+  autoFocus?: boolean;
+  className: string;
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ value, onChangeText }: SearchFieldProps) {
-  const { t } = useTranslation();
+export function SearchField({
+  label,
+  clearLabel,
+  autoFocus,
+  className,
+  value,
+  onChangeText,
+}: SearchFieldProps) {
   const colors = useThemeColors();
 
   return (
-    <View className="ml-1 mr-3 flex-row items-center rounded-full bg-neutralContainer pl-3">
+    <View className={`flex-row items-center rounded-full bg-neutralContainer pl-3 ${className}`}>
       <Icon name="search" size={20} />
       <TextInput
-        autoFocus
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         role="searchbox"
         returnKeyType="search"
-        aria-label={t('search.placeholder')}
-        placeholder={t('search.placeholder')}
+        aria-label={label}
+        placeholder={label}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primaryForeground}
         value={value}
@@ -45,8 +54,7 @@ export function SearchField({ value, onChangeText }: SearchFieldProps) {
       {value !== '' && (
         <IconButton
           icon="cancel"
-          label={t('search.clear')}
-          size={40}
+          label={clearLabel}
           iconSize={20}
           onPress={() => onChangeText('')}
         />

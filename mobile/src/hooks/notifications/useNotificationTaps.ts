@@ -1,9 +1,8 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { getRouteGroupId, useRootNavigation } from '@/navigation/useRootNavigation';
 import { useServices } from '@/services/ServicesContext';
-
-import { getRouteGroupId, useRootNavigation } from './useRootNavigation';
 
 // A call needs no route: the app rings, or lists the missed call, once it is open.
 const ROUTE_NAMES: Partial<Record<string, 'Chat' | 'Meeting'>> = {

@@ -3,6 +3,7 @@ import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
 
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useMediaSource } from '@/hooks/useMediaSource';
 import type { MediaSource } from '@/services/media/types';
 import { useServices } from '@/services/ServicesContext';
@@ -20,6 +21,7 @@ export function useViewerPlayer({
   recordFailure,
 }: MediaViewerState): VideoPlayer | null {
   const { remoteMedia } = useServices();
+  const isScreenVisible = useIsScreenVisible();
   const isPlayable = item.kind === 'video' && getStatus(item) === 'ready';
   const source = useMediaSource(isPlayable ? item.url : null);
   const [resolution, setResolution] = useState<{ input: MediaSource; output: MediaSource }>();
@@ -51,6 +53,12 @@ export function useViewerPlayer({
       player.play();
     }
   }, [player, playerSource]);
+
+  useEffect(() => {
+    if (!isScreenVisible) {
+      player.pause();
+    }
+  }, [isScreenVisible, player]);
 
   return playerSource && player;
 }

@@ -1,8 +1,9 @@
 import { useErrorText } from '@engawa/core/i18n/errorText';
 import { useState } from 'react';
 
-import { useSnackbar } from '@/hooks/useSnackbar';
 import { playHaptic } from '@/utils/haptics';
+
+import { useSnackbar } from './useSnackbar';
 
 /** Shows a new value while `saveValue` runs. A failure restores `storedValue` and says why. */
 export function useOptimisticSwitch(
