@@ -49,3 +49,15 @@ test('stays visible while its action has the focus', () => {
 
   expect(screen.queryByText('Saved')).not.toBeNull();
 });
+
+test('a message that replaces a focused action is hidden after the timeout', () => {
+  const { rerender } = renderWithProviders(
+    <SnackbarTrigger message="Saved" action={{ label: 'Undo', onClick: vi.fn() }} />,
+  );
+  fireEvent.focus(screen.getByRole('button', { name: 'Undo' }));
+
+  rerender(<SnackbarTrigger message="Copied" />);
+  advanceTime(4000);
+
+  expect(screen.queryByText('Copied')).toBeNull();
+});

@@ -1,7 +1,7 @@
 import { OperatorSessionProvider } from '@/components/operator/OperatorSessionProvider';
 import { SignedInView } from '@/components/operator/SignedInView';
 import { SignedOutView } from '@/components/operator/SignedOutView';
-import { useOperatorSession } from '@/components/operator/useOperatorSession';
+import { useOperatorSession } from '@/hooks/operator/useOperatorSession';
 
 export default function OperatorPage() {
   const { token, error, isCompletingSignIn, startSignIn, clearSession } = useOperatorSession();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { MdAdd, MdAddPhotoAlternate } from 'react-icons/md';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { useAddFiles } from '@/hooks/media/useAddFiles';
 
 import { FileInput } from './FileInput';
-import { useAddFiles } from './useAddFiles';
 
 interface AttachButtonProps {
   groupId: string;

@@ -3,7 +3,7 @@ import { useState, type ClipboardEvent, type DragEvent, type ReactNode } from 'r
 import { useTranslation } from 'react-i18next';
 import { MdAddPhotoAlternate } from 'react-icons/md';
 
-import { useAddFiles } from './useAddFiles';
+import { useAddFiles } from '@/hooks/media/useAddFiles';
 
 interface AttachmentDropZoneProps {
   groupId: string;

@@ -3,9 +3,10 @@ import { listMediaItems } from '@engawa/core/media/mediaItems';
 import { getAttachmentLabel } from '@engawa/core/media/mediaText';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenViewer } from '@/hooks/media/useOpenViewer';
+
 import { AttachmentTile } from './AttachmentTile';
 import { MediaGrid } from './MediaGrid';
-import { useOpenViewer } from './MediaViewerContext';
 
 export function AttachmentGrid({ message }: { message: MessageData }) {
   const { t } = useTranslation();

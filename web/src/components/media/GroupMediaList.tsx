@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { EmptyStateView } from '@/components/ui/EmptyStateView';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { useOpenViewer } from '@/hooks/media/useOpenViewer';
 
 import { AttachmentTile } from './AttachmentTile';
-import { useOpenViewer } from './MediaViewerContext';
 
 const GRID_CLASSES = 'grid grid-cols-3 gap-[3px] overflow-hidden rounded-card';
 const SKELETON_TILE_COUNT = 9;

@@ -2,8 +2,7 @@ import type { MediaViewerOptions } from '@engawa/core/media/useMediaViewer';
 import { lazy, useState, type ReactNode } from 'react';
 
 import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
-
-import { MediaViewerContext } from './MediaViewerContext';
+import { MediaViewerContext } from '@/hooks/media/useOpenViewer';
 
 const MediaViewer = lazy(() => import('./viewer/MediaViewer'));
 

@@ -6,8 +6,7 @@ import { MdCheck, MdClose, MdEvent, MdHelpOutline } from 'react-icons/md';
 
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { UserText } from '@/components/ui/UserText';
-
-import { useMeetingDialog } from './useMeetingDialog';
+import { useMeetingDialog } from '@/hooks/meetings/useMeetingDialog';
 
 const ANSWER_ICONS = { going: MdCheck, maybe: MdHelpOutline, no: MdClose };
 

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MdEvent } from 'react-icons/md';
 
 import { IconButton } from '@/components/ui/IconButton';
-
-import { useMeetingDialog } from './useMeetingDialog';
+import { useMeetingDialog } from '@/hooks/meetings/useMeetingDialog';
 
 export function MeetingButton({ groupId }: { groupId: string }) {
   const { t } = useTranslation();

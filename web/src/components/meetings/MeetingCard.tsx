@@ -8,11 +8,11 @@ import { MdChevronRight, MdEvent } from 'react-icons/md';
 
 import { CardSection } from '@/components/ui/Card';
 import { ListItem } from '@/components/ui/ListItem';
+import { useMeetingDialog } from '@/hooks/meetings/useMeetingDialog';
 
 import { CalendarLink } from './CalendarLink';
 import { MeetingDetails } from './MeetingDetails';
 import { RsvpSelector } from './RsvpSelector';
-import { useMeetingDialog } from './useMeetingDialog';
 
 function PlannedMeetingCard({ group, meeting }: { group: GroupData; meeting: MeetingData }) {
   const { t } = useTranslation();

@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { MdBlock, MdFlag, MdVisibility } from 'react-icons/md';
 
 import { ProfileAvatar } from '@/components/avatars/ProfileAvatar';
-import { useUnblockWithSnackbar } from '@/components/moderation/useUnblockWithSnackbar';
 import { InlineAlert } from '@/components/ui/InlineAlert';
 import { ListItem } from '@/components/ui/ListItem';
 import { Modal } from '@/components/ui/Modal';
 import { UserText } from '@/components/ui/UserText';
+import { useUnblockWithSnackbar } from '@/hooks/moderation/useUnblockWithSnackbar';
 
 import { MemberBadge } from './MemberBadge';
 

@@ -12,8 +12,7 @@ import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { ListItem } from '@/components/ui/ListItem';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { UserText } from '@/components/ui/UserText';
-
-import { useUnblockWithSnackbar } from './useUnblockWithSnackbar';
+import { useUnblockWithSnackbar } from '@/hooks/moderation/useUnblockWithSnackbar';
 
 function BlockedMemberRow({ profile }: { profile: ProfileData }) {
   const { t } = useTranslation();

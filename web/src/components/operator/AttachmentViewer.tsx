@@ -6,8 +6,7 @@ import { closeEnclosingDialog, Dialog } from '@/components/ui/Dialog';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-
-import { useMediaBlob } from './useMediaBlob';
+import { useMediaBlob } from '@/hooks/operator/useMediaBlob';
 
 const MEDIA_CLASSES = 'max-h-[70dvh] w-full rounded-card bg-neutralContainer object-contain';
 

@@ -8,8 +8,7 @@ import { NAME_TAG, TextWithName } from '@/components/moderation/TextWithName';
 import { AlertDialog } from '@/components/ui/AlertDialog';
 import { CardSection } from '@/components/ui/Card';
 import { ListItem } from '@/components/ui/ListItem';
-
-import { useReportAction } from './useReportAction';
+import { useReportAction } from '@/hooks/operator/useReportAction';
 
 const ACTION_APPEARANCES = {
   delete_message: { icon: MdDelete, isDestructive: true },

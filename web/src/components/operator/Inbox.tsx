@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { MdFlag } from 'react-icons/md';
 import { useSearchParams } from 'wouter';
 
+import { useReportList } from '@/hooks/operator/useReportList';
+
 import { parseInboxLocation } from './inboxLocation';
 import { InboxSidebar } from './InboxSidebar';
 import { ReportListPane } from './ReportListPane';
 import { ReportPane } from './ReportPane';
-import { useReportList } from './useReportList';
 
 export function Inbox({ email, onSignOut }: { email: string; onSignOut: () => void }) {
   const { t } = useTranslation();

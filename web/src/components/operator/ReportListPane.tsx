@@ -9,12 +9,12 @@ import { Button, LinkButton } from '@/components/ui/Button';
 import { EmptyStateView } from '@/components/ui/EmptyStateView';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import type { ReportListState } from '@/hooks/operator/useReportList';
 
 import { buildInboxPath, type InboxLocation } from './inboxLocation';
 import { ReasonFilter } from './ReasonFilter';
 import { ReportRow } from './ReportRow';
 import { STATUS_APPEARANCES } from './statusAppearances';
-import type { ReportListState } from './useReportList';
 
 const SKELETON_ROW_COUNT = 4;
 

@@ -4,10 +4,10 @@ import { MdExpandLess, MdExpandMore } from 'react-icons/md';
 import { useLocation } from 'wouter';
 
 import { IconButton } from '@/components/ui/IconButton';
+import type { ReportListState } from '@/hooks/operator/useReportList';
 
 import { buildInboxPath, type InboxLocation } from './inboxLocation';
 import { locateReport } from './reportPosition';
-import type { ReportListState } from './useReportList';
 
 interface ReportPagerProps {
   report: ReportDetailData;

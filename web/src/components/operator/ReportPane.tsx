@@ -10,6 +10,7 @@ import { EmptyStateView } from '@/components/ui/EmptyStateView';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import type { ReportListState } from '@/hooks/operator/useReportList';
 
 import { EnforcementActions } from './EnforcementActions';
 import { buildInboxPath, type InboxLocation } from './inboxLocation';
@@ -19,7 +20,6 @@ import { ReportFacts } from './ReportFacts';
 import { ReportHistory } from './ReportHistory';
 import { ReportPager } from './ReportPager';
 import { StatusActions } from './StatusActions';
-import type { ReportListState } from './useReportList';
 
 function ReportFallback({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();

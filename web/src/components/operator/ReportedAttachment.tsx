@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdBrokenImage, MdPlayArrow } from 'react-icons/md';
 
+import { useMediaBlob } from '@/hooks/operator/useMediaBlob';
+
 import { AttachmentViewer } from './AttachmentViewer';
-import { useMediaBlob } from './useMediaBlob';
 
 interface ReportedAttachmentProps {
   attachment: AttachmentData;

@@ -3,8 +3,7 @@ import { useErrorText } from '@engawa/core/i18n/errorText';
 import { useTranslation } from 'react-i18next';
 
 import { AlertDialog } from '@/components/ui/AlertDialog';
-
-import { useSessionContext } from './OperatorSessionProvider';
+import { useSessionContext } from '@/hooks/operator/useSessionContext';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

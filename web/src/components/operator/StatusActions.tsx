@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
+import { useReportAction } from '@/hooks/operator/useReportAction';
 
 import { REPORT_STATUSES } from './inboxLocation';
 import { STATUS_APPEARANCES } from './statusAppearances';
-import { useReportAction } from './useReportAction';
 
 /** The action that sets each status. */
 const ACTION_KINDS: Record<ReportStatus, ReportActionKind> = {

@@ -6,7 +6,7 @@ import { useAppSelector } from '@engawa/core/store/hooks';
 import { getSearchSnippet } from '@engawa/core/text/searchHighlights';
 import { useTranslation } from 'react-i18next';
 
-import { MemberAvatar } from '@/components/chat/MemberAvatar';
+import { MemberAvatar } from '@/components/avatars/MemberAvatar';
 import { closeEnclosingDialog } from '@/components/ui/Dialog';
 import { UserText } from '@/components/ui/UserText';
 import { useMessageActions } from '@/hooks/chat/useMessageActions';

@@ -4,10 +4,10 @@ import type { UIEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdSearch, MdSearchOff } from 'react-icons/md';
 
-import { ProfileListSkeleton } from '@/components/chat/ProfileListSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyStateView } from '@/components/ui/EmptyStateView';
 import { InlineAlert } from '@/components/ui/InlineAlert';
+import { ProfileListSkeleton } from '@/components/ui/ProfileListSkeleton';
 import { UserText } from '@/components/ui/UserText';
 
 import { SearchResultRow } from './SearchResultRow';

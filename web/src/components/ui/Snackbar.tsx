@@ -47,7 +47,8 @@ function Snackbar({ snackbar }: { snackbar: SnackbarOptions }) {
   const Icon = isError ? MdError : MdCheckCircle;
 
   useEffect(() => {
-    if (isPaused) return;
+    // A button that is removed fires no event that would end the pause.
+    if (isPaused && snackbar.action) return;
     const timeoutId = setTimeout(() => setSnackbar(null), VISIBLE_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [snackbar, isPaused, setSnackbar]);

@@ -3,10 +3,9 @@ import { getProfileName } from '@engawa/core/profiles/names';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MemberAvatar } from '@/components/avatars/MemberAvatar';
 import { MemberBadge } from '@/components/members/MemberBadge';
 import { UserText } from '@/components/ui/UserText';
-
-import { MemberAvatar } from '../MemberAvatar';
 
 interface ProfileListItemProps {
   profile: ProfileData | undefined;

@@ -9,9 +9,9 @@ import { MdDoneAll } from 'react-icons/md';
 import { EmptyStateView } from '@/components/ui/EmptyStateView';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { Modal } from '@/components/ui/Modal';
+import { ProfileListSkeleton } from '@/components/ui/ProfileListSkeleton';
 
 import { QuotedMessage } from '../message/QuotedMessage';
-import { ProfileListSkeleton } from '../ProfileListSkeleton';
 import { ProfileListItem } from './ProfileListItem';
 
 function ReaderList({ readers }: { readers: Reader[] }) {

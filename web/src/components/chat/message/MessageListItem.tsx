@@ -4,12 +4,12 @@ import { getProfileName } from '@engawa/core/profiles/names';
 import type { MouseEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MemberAvatar } from '@/components/avatars/MemberAvatar';
 import { AttachmentGrid } from '@/components/media/AttachmentGrid';
 import { UserText } from '@/components/ui/UserText';
 import { useMessageActions } from '@/hooks/chat/useMessageActions';
 import { findClosestTarget } from '@/utils/eventTargets';
 
-import { MemberAvatar } from '../MemberAvatar';
 import { MessageBubble } from './MessageBubble';
 import { MessageFrame } from './MessageFrame';
 import { MessageGestures } from './MessageGestures';

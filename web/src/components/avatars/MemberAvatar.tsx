@@ -1,7 +1,7 @@
 import type { ProfileData } from '@engawa/core/api/generated';
 import { MdPerson } from 'react-icons/md';
 
-import { ProfileAvatar } from '@/components/avatars/ProfileAvatar';
+import { ProfileAvatar } from './ProfileAvatar';
 
 /** Shows a silhouette for a deleted user, and while `profile` is being fetched. */
 export function MemberAvatar({ profile, size }: { profile?: ProfileData; size: 32 | 40 }) {

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useRequest } from '@/hooks/useRequest';
 import { fetchMediaBlob } from '@/services/operatorMedia';
 
-import { useSessionContext } from './OperatorSessionProvider';
+import { useSessionContext } from './useSessionContext';
 
 /** Downloads a reported file. `attachBlob` is the `ref` of the element that displays it. */
 export function useMediaBlob(url: string) {

@@ -2,7 +2,7 @@ import { lazy, useState } from 'react';
 
 import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 
-const MeetingDialog = lazy(() => import('./MeetingDialog'));
+const MeetingDialog = lazy(() => import('@/components/meetings/MeetingDialog'));
 
 export function useMeetingDialog(groupId: string) {
   const [isOpen, setIsOpen] = useState(false);

@@ -1,4 +1,4 @@
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonBlock } from './Skeleton';
 
 const LINE_WIDTH_CLASSES = ['w-3/5', 'w-2/5', 'w-1/2'];
 
