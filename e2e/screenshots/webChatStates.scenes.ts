@@ -67,6 +67,8 @@ for (const [device, options] of Object.entries(WEB_DEVICES)) {
     await insertMessages(server, ken, 80);
     const failSession = await suspendRequests(page, '**/guests/session');
     await joinAsGuest(page, ken);
+    await page.addInitScript(() => localStorage.clear());
+    await page.reload();
     await page.getByRole('progressbar').waitFor();
     await capture(page, 'web-chat-loading');
     failSession();
