@@ -9,18 +9,18 @@ from engawa.languages import Language
 from engawa.mail.mailer import Mail
 
 SUBJECTS = {
-    Language.JAPANESE: "Engawaのログインコード：{code}",
+    Language.JAPANESE: "Engawaの確認コード：{code}",
     Language.ENGLISH: "{code} is your Engawa sign-in code",
     Language.SIMPLIFIED_CHINESE: "Engawa 登录验证码：{code}",
     Language.TRADITIONAL_CHINESE: "Engawa 登入驗證碼：{code}",
-    Language.KOREAN: "Engawa 로그인 코드: {code}",
+    Language.KOREAN: "Engawa 로그인 인증 코드: {code}",
     Language.SPANISH: "{code} es tu código para iniciar sesión en Engawa",
 }
 
 BODIES = {
     Language.JAPANESE: (
         "Engawaのログイン画面で、次のコードを入力してください。\n\n{code}\n\n"
-        "コードの有効期限は{lifetime}です。他の人には教えないでください。\n"
+        "コードの有効期限は{lifetime}です。ほかの人には教えないでください。\n"
         "お心当たりがない場合は、このメールを破棄してください。\n"
     ),
     Language.ENGLISH: (
@@ -30,7 +30,7 @@ BODIES = {
     ),
     Language.SIMPLIFIED_CHINESE: (
         "请在 Engawa 登录页面输入以下验证码：\n\n{code}\n\n"
-        "验证码{lifetime}内有效，请勿告知他人。\n"
+        "验证码 {lifetime}内有效，请勿告知他人。\n"
         "如非本人操作，请忽略此邮件。\n"
     ),
     Language.TRADITIONAL_CHINESE: (
@@ -40,8 +40,8 @@ BODIES = {
     ),
     Language.KOREAN: (
         "Engawa 로그인 화면에 아래 코드를 입력해 주세요.\n\n{code}\n\n"
-        "코드는 {lifetime} 동안 유효해요. 다른 사람에게 알려 주지 마세요.\n"
-        "코드를 요청한 적이 없다면 이 메일은 무시해도 돼요.\n"
+        "코드는 {lifetime} 동안 유효합니다. 다른 사람에게 알려 주지 마세요.\n"
+        "코드를 요청한 적이 없다면 이 메일은 무시하셔도 됩니다.\n"
     ),
     Language.SPANISH: (
         "Escribe este código en la página de inicio de sesión de Engawa:\n\n{code}\n\n"

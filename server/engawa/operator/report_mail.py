@@ -36,7 +36,7 @@ TEXTS_BY_LANGUAGE = {
             ReportReason.HARASSMENT: "Harassment",
             ReportReason.SEXUAL: "Sexual content",
             ReportReason.VIOLENCE: "Violence",
-            ReportReason.OTHER: "Other",
+            ReportReason.OTHER: "Something else",
         },
     ),
     Language.SIMPLIFIED_CHINESE: ReportMailTexts(
@@ -63,7 +63,7 @@ TEXTS_BY_LANGUAGE = {
     ),
     Language.KOREAN: ReportMailTexts(
         subject="[Engawa] 새 신고: {reason}",
-        body="새 신고가 접수되었습니다.\n사유: {reason}\n\n신고함에서 확인해 주세요.\n{url}\n",
+        body="새 신고가 접수되었습니다.\n사유: {reason}\n\n신고 수신함에서 확인해 주세요.\n{url}\n",
         reasons={
             ReportReason.SPAM: "스팸",
             ReportReason.HARASSMENT: "괴롭힘",
@@ -80,7 +80,7 @@ TEXTS_BY_LANGUAGE = {
             ReportReason.HARASSMENT: "Acoso",
             ReportReason.SEXUAL: "Contenido sexual",
             ReportReason.VIOLENCE: "Violencia",
-            ReportReason.OTHER: "Otro",
+            ReportReason.OTHER: "Otro motivo",
         },
     ),
 }

@@ -17,19 +17,24 @@ TITLES = {
     Language.SIMPLIFIED_CHINESE: "邀请你加入“{group_name}”",
     Language.TRADITIONAL_CHINESE: "邀請你加入「{group_name}」",
     Language.KOREAN: "‘{group_name}’ 그룹에 초대합니다",
-    Language.SPANISH: "Te invitaron a {group_name}",
+    Language.SPANISH: "Te invitaron a «{group_name}»",
 }
 
 DESCRIPTIONS = {
-    Language.JAPANESE: "名前を入力するだけで参加できます。アプリもアカウントも不要です。",
+    Language.JAPANESE: "名前を入力するだけで参加できます。アプリも登録も不要です。",
     Language.ENGLISH: "Join the chat with just your name. No app or account needed.",
-    Language.SIMPLIFIED_CHINESE: "输入名字即可加入聊天，无需安装应用或注册。",
+    Language.SIMPLIFIED_CHINESE: "填写昵称即可加入聊天，无需安装 App 或注册。",
     Language.TRADITIONAL_CHINESE: "輸入名稱即可加入聊天，不必安裝 App 或註冊帳號。",
-    Language.KOREAN: "이름만 입력하면 참여할 수 있어요. 앱이나 계정은 필요 없어요.",
+    Language.KOREAN: "이름만 입력하면 참여할 수 있습니다. 앱도 계정도 필요 없습니다.",
     Language.SPANISH: "Únete al chat solo con tu nombre. No necesitas app ni cuenta.",
 }
 
-LOOKUP_EXCEPTIONS = (ApiError, ValueError, DBAPIError, *OUTAGE_EXCEPTIONS)
+LOOKUP_EXCEPTIONS: tuple[type[Exception], ...] = (
+    ApiError,
+    ValueError,
+    DBAPIError,
+    *OUTAGE_EXCEPTIONS,
+)
 
 
 async def render_invite_tags(

@@ -58,11 +58,11 @@ async def test_code_is_accepted_with_full_width_digits_and_spaces(http, receive_
 @pytest.mark.parametrize(
     ("language", "expected_subject", "expected_lifetime"),
     [
-        ("ja", "ログインコード", "10分"),
+        ("ja", "確認コード", "10分"),
         ("en", "sign-in code", "10 minutes"),
         ("zh-Hans", "登录验证码", "10分钟"),
         ("zh-Hant", "登入驗證碼", "10分鐘"),
-        ("ko", "로그인 코드", "10분"),
+        ("ko", "인증 코드", "10분"),
         ("es", "tu código", "10 minutos"),
     ],
 )
