@@ -103,6 +103,25 @@ test('a quote jumps to an old original, and sending returns to the end', async (
   await expect(getMessage(page, 'Found it')).toBeInViewport({ ratio: 1 });
 });
 
+test('a message sent offline from old history stays in view until it is delivered', async ({
+  page,
+  server,
+  t,
+}) => {
+  const { ken, firstMessage } = await joinLongChat(page, server);
+  await sendMessage(ken, 'As I said', { replyToId: firstMessage.id });
+  await page.getByRole('button', { name: firstMessage.body }).click();
+  await expect(getRecord(page, 1)).toBeInViewport();
+  await page.context().setOffline(true);
+  await page.getByText(t('common.offline')).waitFor();
+
+  await sendChatMessage(page, 'Found it');
+  await expect(getMessage(page, 'Found it')).toBeInViewport();
+  await page.context().setOffline(false);
+
+  await expect(getMessage(page, 'Found it').locator('time')).toBeInViewport();
+});
+
 test('a search result opens the chat at its message, from where it pages on', async ({
   page,
   server,

@@ -1,5 +1,5 @@
 import type { AppError } from '@engawa/core/api/errors';
-import { createContext, type ReactNode, use, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { SessionContext, type OperatorSession } from '@/hooks/operator/useSessionContext';

@@ -1,6 +1,7 @@
 import type { GroupData } from '@engawa/core/api/generated';
 import type { PageRequest } from '@engawa/core/chat/messageWindow';
 import { buildUnreadMarker, useChat } from '@engawa/core/chat/useChat';
+import { usePagingRetry } from '@engawa/core/chat/usePagingRetry';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useCatchUp } from './useCatchUp';
@@ -35,6 +36,7 @@ export function useChatNavigation(group: GroupData) {
       }),
     [loadPage],
   );
+  usePagingRetry(chat.paging, showPage);
 
   useEffect(() => {
     const timer = setTimeout(() => setHighlightedSequence(null), HIGHLIGHT_DURATION_MS);
