@@ -1,13 +1,10 @@
 import { addGuest, callApi, createGroup, signInUser } from '@engawa/test-support/clients';
+import { blockMember } from '@engawa/test-support/moderation';
 import type { Page } from '@playwright/test';
 
-import { openChat } from '../support/appNavigation';
+import { openChat, pressExactButton } from '../support/appNavigation';
 import { suspendRequests } from '../support/pendingRequests';
 import { scene } from './scene';
-
-async function clickButton(app: Page, name: string): Promise<void> {
-  await app.getByRole('button', { name, exact: true }).click();
-}
 
 scene('app sign-in', async ({ openApp, t, capture }) => {
   const app = await openApp();
@@ -15,7 +12,7 @@ scene('app sign-in', async ({ openApp, t, capture }) => {
   await capture(app, 'account-sign-in');
 
   const popupPromise = app.waitForEvent('popup');
-  await clickButton(app, t('signIn.welcome.submit'));
+  await pressExactButton(app, t('signIn.welcome.submit'));
   const signInPage = await popupPromise;
   await capture(app, 'account-sign-in-pending');
 
@@ -32,22 +29,22 @@ scene('app sign-in', async ({ openApp, t, capture }) => {
 
 scene('settings', async ({ openApp, server, language, t, capture }) => {
   const creator = await createGroup(server, { email: `ken.${language.toLowerCase()}@example.com` });
-  await callApi(creator, 'PUT', `/blocks/${(await addGuest(creator, 'Sam')).profileId}`);
+  await blockMember(creator, await addGuest(creator, 'Sam'));
   const app = await openApp(creator.email);
   await app.getByRole('tab', { name: t('common.tabs.settings') }).click();
   await capture(app, 'account-settings');
 
   await app.getByRole('button', { name: t('common.language') }).click();
   await capture(app, 'account-language');
-  await clickButton(app, t('common.back'));
+  await pressExactButton(app, t('common.back'));
 
-  await clickButton(app, t('settings.privacy.title'));
+  await pressExactButton(app, t('settings.privacy.title'));
   await capture(app, 'account-privacy');
-  await clickButton(app, t('common.back'));
+  await pressExactButton(app, t('common.back'));
 
-  await clickButton(app, t('settings.otherDevices.action'));
+  await pressExactButton(app, t('settings.otherDevices.action'));
   await capture(app, 'account-other-devices');
-  await clickButton(app, t('settings.otherDevices.confirm'));
+  await pressExactButton(app, t('settings.otherDevices.confirm'));
   await app.getByText(t('settings.otherDevices.done')).waitFor();
   await capture(app, 'account-other-devices-done');
 
@@ -61,10 +58,10 @@ scene('sign-out with an unsent message', async ({ openApp, server, t, capture })
   await openChat(app);
   await app.getByRole('textbox').fill('I can bring two spare boards');
   await app.context().setOffline(true);
-  await clickButton(app, t('chat.composer.send'));
-  await clickButton(app, t('common.back'));
+  await pressExactButton(app, t('chat.composer.send'));
+  await pressExactButton(app, t('common.back'));
   await app.getByRole('tab', { name: t('common.tabs.settings') }).click();
-  await clickButton(app, t('settings.signOut.action'));
+  await pressExactButton(app, t('settings.signOut.action'));
   await app.getByText(t('settings.signOut.unsent', { count: 1 })).waitFor();
   await capture(app, 'account-sign-out');
 });
@@ -72,11 +69,11 @@ scene('sign-out with an unsent message', async ({ openApp, server, t, capture })
 scene('account deletion', async ({ openApp, server, t, capture }) => {
   const app = await openApp((await createGroup(server)).email);
   await app.getByRole('tab', { name: t('common.tabs.settings') }).click();
-  await clickButton(app, t('settings.deleteAccount.action'));
+  await pressExactButton(app, t('settings.deleteAccount.action'));
   await capture(app, 'account-delete');
 
   const abortRequests = await suspendRequests(app, '**/users/me');
-  await clickButton(app, t('settings.deleteAccount.action'));
+  await pressExactButton(app, t('settings.deleteAccount.action'));
   await capture(app, 'account-delete-pending');
 
   abortRequests();
@@ -84,7 +81,7 @@ scene('account deletion', async ({ openApp, server, t, capture }) => {
   await capture(app, 'account-delete-failed');
 
   await app.unrouteAll();
-  await clickButton(app, t('settings.deleteAccount.action'));
+  await pressExactButton(app, t('settings.deleteAccount.action'));
   await app.getByText(t('signIn.notice.accountDeleted.title')).waitFor();
   await capture(app, 'account-deleted');
 });

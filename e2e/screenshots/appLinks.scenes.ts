@@ -1,4 +1,3 @@
-import type { TransferData } from '@engawa/core/api/generated';
 import {
   addGuest,
   addMember,
@@ -8,10 +7,12 @@ import {
   getInvite,
   signInUser,
 } from '@engawa/test-support/clients';
+import { banMember } from '@engawa/test-support/moderation';
 import type { Page } from '@playwright/test';
 
 import { submitField } from '../support/forms';
 import { expireInvite, fillGroup, revokeInvite } from '../support/groupStates';
+import { createTransfer } from '../support/guestSettings';
 import { suspendRequests } from '../support/pendingRequests';
 import { scene } from './scene';
 
@@ -73,7 +74,7 @@ scene('invite link of a member', async ({ openApp, server, t, capture }) => {
   await capture(app, 'link-invite-revoked-member');
   await closeButton.click();
 
-  await callApi(creator, 'POST', `/groups/${creator.groupId}/members/${member.profileId}/ban`, {});
+  await banMember(creator, member);
   await openLink(app, (await getInvite(creator)).url, t('join.banned.title'));
   await capture(app, 'link-invite-banned');
 });
@@ -81,7 +82,7 @@ scene('invite link of a member', async ({ openApp, server, t, capture }) => {
 scene('transfer link in the app', async ({ openApp, server, t, capture }) => {
   const creator = await createGroup(server);
   const guest = await addGuest(creator);
-  const { url, token } = await callApi<TransferData>(guest, 'POST', '/guests/transfers');
+  const { url, token } = await createTransfer(guest);
   const app = await openApp(creator.email);
   const closeButton = app.getByRole('button', { name: t('common.close') });
 

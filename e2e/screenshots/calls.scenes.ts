@@ -3,15 +3,11 @@ import { addMember, createGroup, sendMessage } from '@engawa/test-support/client
 import type { ServerInfo } from '@engawa/test-support/server';
 import type { Page, Route } from '@playwright/test';
 
-import { openChat } from '../support/appNavigation';
+import { getExactButton, openChat } from '../support/appNavigation';
 import { FAKE_AUDIO_LAUNCH_OPTIONS } from '../support/audioBrowser';
 import { scene } from './scene';
 
 scene.use({ launchOptions: FAKE_AUDIO_LAUNCH_OPTIONS });
-
-function getButton(app: Page, name: string) {
-  return app.getByRole('button', { name, exact: true });
-}
 
 /** Keeps a call from timing out, and its result from closing, during a capture. */
 async function disableLongTimeouts(app: Page) {
@@ -42,14 +38,14 @@ scene('calls without audio and their results', async ({ openApp, server, t, capt
     await capture(app, `call-${status}`);
   }
   async function callAgain() {
-    await getButton(app, t('calls.controls.callAgain')).click();
+    await getExactButton(app, t('calls.controls.callAgain')).click();
     await app.getByText(t('calls.status.ringing')).waitFor();
   }
 
   const iceRequest = new Promise<Route>((resolve) => {
     void app.route('**/calls/ice-servers', resolve, { times: 1 });
   });
-  await getButton(app, t('calls.missed.callBackLabel', { name: 'Haruka' })).click();
+  await getExactButton(app, t('calls.missed.callBackLabel', { name: 'Haruka' })).click();
   await captureStatus('calling');
   await (await iceRequest).continue();
   await captureStatus('ringing');
@@ -74,11 +70,11 @@ scene('calls without audio and their results', async ({ openApp, server, t, capt
   await app.getByText(t('calls.status.answeredElsewhere')).waitFor();
   await capture(app, 'call-answered-elsewhere');
   await sendCallEvent(ken, 'call:end');
-  await getButton(app, t('common.close')).click();
+  await getExactButton(app, t('common.close')).click();
 
   await addMissedCall(haruka, ken);
   await ringMember(haruka, await addMember(ken, 'Daniel'));
-  await getButton(app, t('calls.missed.callBackLabel', { name: 'Haruka' })).click();
+  await getExactButton(app, t('calls.missed.callBackLabel', { name: 'Haruka' })).click();
   await captureStatus('busy');
 });
 
@@ -86,11 +82,11 @@ scene('answered call', async ({ openApp, server, t, capture }) => {
   const { ken, haruka } = await createClub(server);
   const [app, calleeApp] = await Promise.all([openApp(ken.email), openApp(haruka.email)]);
   await disableLongTimeouts(app);
-  await getButton(app, t('calls.missed.callBackLabel', { name: 'Haruka' })).click();
+  await getExactButton(app, t('calls.missed.callBackLabel', { name: 'Haruka' })).click();
   await calleeApp.getByText(t('calls.status.incoming')).waitFor();
   await capture(calleeApp, 'call-incoming');
 
-  await getButton(calleeApp, t('calls.controls.answer')).click();
+  await getExactButton(calleeApp, t('calls.controls.answer')).click();
   await app.getByRole('timer').waitFor();
   await capture(app, 'call-connected');
 
@@ -101,17 +97,17 @@ scene('answered call', async ({ openApp, server, t, capture }) => {
     await controlSwitch.click();
   }
 
-  await getButton(app, t('calls.controls.minimize')).click();
+  await getExactButton(app, t('calls.controls.minimize')).click();
   await openChat(app);
   await app.getByText('Who has the key?').waitFor();
   await capture(app, 'call-minimized');
-  await getButton(app, t('calls.banner.return', { name: 'Haruka' })).click();
+  await getExactButton(app, t('calls.banner.return', { name: 'Haruka' })).click();
 
   await calleeApp.close();
   await app.getByText(t('calls.status.reconnecting')).waitFor();
   await capture(app, 'call-reconnecting');
 
-  await getButton(app, t('calls.controls.hangUp')).click();
+  await getExactButton(app, t('calls.controls.hangUp')).click();
   await app.getByText(t('calls.status.ended')).waitFor();
   await capture(app, 'call-ended');
 });
@@ -125,7 +121,7 @@ scene('missed calls and denied microphone', async ({ openApp, server, t, capture
   await app.getByText('about the boards').waitFor();
   await capture(app, 'call-missed');
 
-  await getButton(app, t('calls.missed.callBackLabel', { name: 'Haruka' })).click();
-  await getButton(app, t('permissions.notNow')).click({ trial: true });
+  await getExactButton(app, t('calls.missed.callBackLabel', { name: 'Haruka' })).click();
+  await getExactButton(app, t('permissions.notNow')).click({ trial: true });
   await capture(app, 'call-microphone-denied');
 });

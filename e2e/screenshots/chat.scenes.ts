@@ -12,11 +12,13 @@ import {
   sendEvent,
   sendMessage,
 } from '@engawa/test-support/clients';
+import { makeGroupReadOnly } from '@engawa/test-support/groups';
+import { blockMember, removeMember } from '@engawa/test-support/moderation';
 import { startProxy } from '@engawa/test-support/network';
-import { executeSql, type ServerInfo } from '@engawa/test-support/server';
+import { type ServerInfo } from '@engawa/test-support/server';
 import type { Page, Route } from '@playwright/test';
 
-import { openChat } from '../support/appNavigation';
+import { openChat, pressExactButton } from '../support/appNavigation';
 import { scene } from './scene';
 
 const ANNOUNCEMENT = 'We’re in practice room B this Saturday, 2nd floor.';
@@ -61,10 +63,6 @@ async function createConversation(server: ServerInfo) {
   return ken;
 }
 
-function pressButton(app: Page, name: string) {
-  return app.getByRole('button', { name, exact: true }).click();
-}
-
 function openMenu(app: Page, messageText: string) {
   return app.getByTestId('messageList').getByLabel(messageText).click({ delay: 600 });
 }
@@ -84,22 +82,22 @@ scene('conversation and its menus', async ({ server, openApp, t, capture }) => {
   await waitForModal(app, t('chat.menu.ban'));
   await capture(app, 'chat-menu-creator');
 
-  await pressButton(app, t('chat.reactions.more'));
+  await pressExactButton(app, t('chat.reactions.more'));
   await app.getByText(t('chat.emoji.smileys_emotion')).waitFor();
   await capture(app, 'chat-emoji-keyboard');
   await app.getByText('😀').click({ force: true });
 
   await openMenu(app, RESULT);
-  await pressButton(app, t('chat.menu.reactions'));
+  await pressExactButton(app, t('chat.menu.reactions'));
   await waitForModal(app, 'Lucía');
   await capture(app, 'chat-reactions');
-  await pressButton(app, t('common.close'));
+  await pressExactButton(app, t('common.close'));
 
   await openMenu(app, ANNOUNCEMENT);
   await waitForModal(app, t('chat.menu.edit'));
   await capture(app, 'chat-menu-own');
 
-  await pressButton(app, t('chat.menu.readBy', { readCount: 4 }));
+  await pressExactButton(app, t('chat.menu.readBy', { readCount: 4 }));
   await waitForModal(app, 'Lucía');
   await capture(app, 'chat-read-by');
 });
@@ -110,21 +108,21 @@ scene('input bar', async ({ server, openApp, t, capture }) => {
   await openChat(app);
 
   await openMenu(app, QUESTION);
-  await pressButton(app, t('chat.menu.reply'));
+  await pressExactButton(app, t('chat.menu.reply'));
   await field.fill('Of course! Beginners are welcome');
   await capture(app, 'chat-replying');
 
   await openMenu(app, ANNOUNCEMENT);
-  await pressButton(app, t('chat.menu.edit'));
+  await pressExactButton(app, t('chat.menu.edit'));
   await field.fill(ANNOUNCEMENT.replace('2nd', '3rd'));
   await capture(app, 'chat-editing');
 
   await field.fill('Black plays first, and White receives 6.5 points. '.repeat(81));
   await capture(app, 'chat-too-long');
-  await pressButton(app, t('chat.composer.cancelEdit'));
+  await pressExactButton(app, t('chat.composer.cancelEdit'));
 
   await openMenu(app, ANNOUNCEMENT);
-  await pressButton(app, t('chat.menu.delete'));
+  await pressExactButton(app, t('chat.menu.delete'));
   await waitForModal(app, t('chat.deleteDialog.title'));
   await capture(app, 'chat-delete-message');
 });
@@ -143,18 +141,18 @@ scene('placeholder and unsent messages', async ({ server, previewUrl, page: app,
   await sendEvent(tom, 'message:delete', { messageId: mistake.id });
   await callApi(jiwoo, 'DELETE', '/users/me');
   await markChatRead(ken);
-  await callApi(ken, 'PUT', `/blocks/${sam.profileId}`);
+  await blockMember(ken, sam);
   const proxy = await startProxy(server.url);
   const submitMessage = async (text: string) => {
     await app.getByRole('textbox').fill(text);
-    await pressButton(app, t('chat.composer.send'));
+    await pressExactButton(app, t('chat.composer.send'));
   };
   await app.goto(`${previewUrl}/?${new URLSearchParams({ api: proxy.url, email: ken.email })}`);
   await openChat(app);
   await app.getByText(t('common.deletedUser'), { exact: true }).waitFor();
 
   // The app does not know that the group has become read-only, so the server refuses its message.
-  await executeSql(server, `UPDATE groups SET creator_user_id = NULL WHERE id = '${ken.groupId}'`);
+  await makeGroupReadOnly(server, ken.groupId);
   await submitMessage('I have it. I’ll open up at 1:45.');
   await app.getByText(t('chat.outbox.notSent'), { exact: true }).waitFor();
   proxy.setMode('offline');
@@ -178,7 +176,7 @@ scene('new chat', async ({ server, openApp, t, capture }) => {
   await addGuest(ken);
   await sendMessage(ken, ANNOUNCEMENT);
   await openMenu(app, ANNOUNCEMENT);
-  await pressButton(app, t('chat.menu.readBy', { readCount: 0 }));
+  await pressExactButton(app, t('chat.menu.readBy', { readCount: 0 }));
   await waitForModal(app, t('chat.readBy.emptyTitle'));
   await capture(app, 'chat-read-by-nobody');
 });
@@ -204,7 +202,7 @@ scene('older messages and removal', async ({ server, openApp, t, capture }) => {
   await app.getByText(t('chat.list.loadFailed')).waitFor();
   await capture(app, 'chat-loading-failed');
 
-  await callApi(ken, 'POST', `/groups/${ken.groupId}/members/${haruka.profileId}/remove`);
+  await removeMember(ken, haruka);
   await app.getByText(t('common.membershipEnd.removed.title')).waitFor();
   await capture(app, 'chat-removed');
 });

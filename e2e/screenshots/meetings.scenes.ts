@@ -2,15 +2,11 @@ import { addMember, createGroup } from '@engawa/test-support/clients';
 import { answerMeeting, getTokyoTime, planMeeting } from '@engawa/test-support/meetings';
 import type { Page } from '@playwright/test';
 
-import { openChat } from '../support/appNavigation';
+import { openChat, pressExactButton } from '../support/appNavigation';
 import { openAppThroughProxy } from '../support/appNetwork';
 import { pickScheduleValue } from '../support/meetings';
 import { buildLadderMeeting, createClubWithAnswers, insertGuests } from './meetingData';
 import { scene } from './scene';
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 scene('meeting', async ({ openApp, server, t, capture }) => {
   const creator = await createClubWithAnswers(server);
@@ -27,25 +23,25 @@ scene('meeting', async ({ openApp, server, t, capture }) => {
   await app.getByRole('radio').first().click();
   await capture(app, 'meeting-answered');
 
-  await clickButton(app, t('meetings.edit'));
+  await pressExactButton(app, t('meetings.edit'));
   await pickScheduleValue(app, t, 'end.time', '13:00');
-  await clickButton(app, t('meetings.form.save'));
+  await pressExactButton(app, t('meetings.form.save'));
   await app.getByRole('alert').waitFor();
   await capture(app, 'meeting-editor-end-not-after-start');
 
-  await clickButton(app, t('meetings.clear.action'));
+  await pressExactButton(app, t('meetings.clear.action'));
   await app.getByRole('alertdialog').waitFor();
   await capture(app, 'meeting-clear-confirmation');
 
-  await clickButton(app, t('meetings.clear.action'));
+  await pressExactButton(app, t('meetings.clear.action'));
   await app.getByRole('heading', { name: t('meetings.empty.title') }).waitFor();
   await capture(app, 'meeting-empty-creator');
 
-  await clickButton(app, t('meetings.plan'));
+  await pressExactButton(app, t('meetings.plan'));
   await app.getByRole('textbox', { name: t('meetings.form.title') }).waitFor();
   await capture(app, 'meeting-editor-new');
 
-  await clickButton(app, t('common.close'));
+  await pressExactButton(app, t('common.close'));
   await planMeeting(creator, buildLadderMeeting(-2));
   await app.getByText(t('meetings.closed')).waitFor();
   await capture(app, 'meeting-past');
@@ -56,7 +52,7 @@ scene('meeting of a member abroad', async ({ openBrowser, previewUrl, server, t,
   const app = await openBrowser({ timezoneId: 'Europe/Madrid' });
   const proxy = await openAppThroughProxy(app, previewUrl, await addMember(creator));
   await openChat(app);
-  await clickButton(app, t('chat.topBar.meeting'));
+  await pressExactButton(app, t('chat.topBar.meeting'));
   await app.getByText(t('meetings.empty.member')).waitFor();
   await capture(app, 'meeting-empty-member');
 
@@ -79,7 +75,7 @@ scene('meeting of 2,000 members', async ({ openApp, server, t, capture }) => {
   await insertGuests(server, creator.groupId, 1990);
   const app = await openApp(creator.email);
   await openChat(app);
-  await clickButton(app, t('chat.topBar.meeting'));
+  await pressExactButton(app, t('chat.topBar.meeting'));
   await app.getByRole('radio').first().click();
   await app.getByText(t('meetings.showMore', { count: 100 })).scrollIntoViewIfNeeded();
   await capture(app, 'meeting-large-group');
@@ -126,7 +122,7 @@ scene('empty meetings tab', async ({ openApp, server, t, capture }) => {
   await app.getByText(t('meetings.agenda.emptyTitle')).waitFor();
   await capture(app, 'meetings-tab-empty');
 
-  await clickButton(app, t('meetings.plan'));
+  await pressExactButton(app, t('meetings.plan'));
   await app.getByRole('button', { name: 'Go Club' }).hover();
   await capture(app, 'meetings-tab-choose-group');
 });

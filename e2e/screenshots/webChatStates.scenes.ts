@@ -7,7 +7,7 @@ import {
   sendEvent,
   sendMessage,
 } from '@engawa/test-support/clients';
-import { banMember, blockMember } from '@engawa/test-support/moderation';
+import { banMember, blockMember, removeMember } from '@engawa/test-support/moderation';
 import { executeSql } from '@engawa/test-support/server';
 
 import { getBrowserGuest, joinAsGuest } from '../support/guests';
@@ -115,7 +115,7 @@ for (const [device, options] of Object.entries(WEB_DEVICES)) {
     await captureNotice('not-a-member');
 
     let { ken, mia } = await joinNewGroup();
-    await callApi(ken, 'POST', `/groups/${ken.groupId}/members/${mia.profileId}/remove`);
+    await removeMember(ken, mia);
     await captureNotice('removed');
 
     await banMember(ken, mia);

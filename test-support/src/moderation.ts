@@ -6,6 +6,10 @@ export async function blockMember(blocker: Member, target: Member): Promise<void
   await callApi(blocker, 'PUT', `/blocks/${target.profileId}`);
 }
 
+export async function removeMember(creator: Member, target: Member): Promise<void> {
+  await callApi(creator, 'POST', `/groups/${creator.groupId}/members/${target.profileId}/remove`);
+}
+
 export async function banMember(creator: Member, target: Member): Promise<void> {
   await callApi(creator, 'POST', `/groups/${creator.groupId}/members/${target.profileId}/ban`);
 }
