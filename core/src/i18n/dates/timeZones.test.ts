@@ -12,11 +12,11 @@ beforeEach(() => {
 });
 
 test.each([
-  ['midnight', 'Asia/Tokyo', '2027-04-10T15:00:30Z', '(GMT+9): Sun, Apr 11 · 12:00 AM'],
-  ['the next year', 'Asia/Tokyo', '2027-12-31T16:00Z', '(GMT+9): Sat, Jan 1, 2028 · 1:00 AM'],
+  ['midnight', 'Asia/Tokyo', '2027-04-10T15:00:30Z', '(GMT+9)\nSun, Apr 11 · 12:00 AM'],
+  ['the next year', 'Asia/Tokyo', '2027-12-31T16:00Z', '(GMT+9)\nSat, Jan 1, 2028 · 1:00 AM'],
   ['an hour that New York skips', 'Asia/Tokyo', '2027-03-13T17:30Z', 'Sun, Mar 14 · 2:30 AM'],
-  ['a fractional offset', 'America/St_Johns', '2027-01-10T15:00Z', '(GMT-3:30): Sun, Jan 10'],
-  ['a zero offset', 'Europe/London', '2027-01-10T15:00Z', '(GMT): Sun, Jan 10 · 3:00 PM'],
+  ['a fractional offset', 'America/St_Johns', '2027-01-10T15:00Z', '(GMT-3:30)\nSun, Jan 10'],
+  ['a zero offset', 'Europe/London', '2027-01-10T15:00Z', '(GMT)\nSun, Jan 10 · 3:00 PM'],
 ])('shows %s in %s', (_, timeZone, startsAt, expected) => {
   expect(formatMeetingTimeZone({ startsAt, timeZone })).toContain(expected);
 });
