@@ -2,20 +2,19 @@ import { screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { getNotificationStatus } from '@/components/notifications/browserNotifications';
 import { NotificationsRow } from '@/components/notifications/NotificationsRow';
+import { getNotificationStatus } from '@/services/browserNotifications';
 
 import { renderWithProviders } from './renderWithProviders';
 
 afterEach(() => {
   vi.unstubAllGlobals();
-  localStorage.clear();
 });
 
-function stubNotification(answer: NotificationPermission, { hasWorker = true } = {}) {
+function stubNotification(permission: NotificationPermission, { hasWorker = true } = {}) {
   const notificationApi = {
     permission: 'default',
-    requestPermission: async () => (notificationApi.permission = answer),
+    requestPermission: async () => (notificationApi.permission = permission),
   };
   const registration = { active: { postMessage: vi.fn() } };
   const serviceWorker = {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocation } from 'wouter';
 
 import { joinAsGuest } from '@/services/guestApi';
-import { readCredentials, storeCredentials } from '@/services/guestStorage';
+import { readCredentials, storeCredentials } from '@/services/guestCredentials';
 import { convertToRefusal, type InviteRefusal } from '@/services/inviteState';
 import { getGroupPath } from '@/utils/paths';
 
@@ -28,7 +28,7 @@ export function useJoinForm(inviteToken: string, onRefusal: (refusal: InviteRefu
         const { token, profile } = await joinAsGuest(inviteToken, displayName);
         const { id: profileId, groupId } = profile;
         // The chat needs a former guest's credentials to erase that guest's cache.
-        if (!(await readCredentials(groupId))) storeCredentials(groupId, { token, profileId });
+        if (!readCredentials(groupId)) storeCredentials(groupId, { token, profileId });
         if (await preloadChat()) {
           navigate(getGroupPath(groupId), { replace: true });
         } else {

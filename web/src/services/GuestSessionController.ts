@@ -5,14 +5,15 @@ import { startClient, type Client } from '@engawa/core/store/client';
 import type { MembershipEndReason } from '@engawa/core/sync/actions';
 import { v4 as createUuid } from 'uuid';
 
+import { browserStorage } from './browserStorage';
 import { createGuestSession } from './guestApi';
 import {
-  browserStorage,
   readCredentials,
   removeCredentials,
   storeCredentials,
   type GuestCredentials,
-} from './guestStorage';
+} from './guestCredentials';
+import { removeStoredValue } from './localValues';
 import { mediaFiles } from './mediaFiles';
 
 /** `revoked`: this browser had a guest, and the server gives no reason for refusing it. */
@@ -42,7 +43,7 @@ export class GuestSessionController {
   startSession = (onStateChange: () => void): (() => void) => {
     this.onStateChange = onStateChange;
     void this.enqueueTransition(async () => {
-      const credentials = await readCredentials(this.groupId);
+      const credentials = readCredentials(this.groupId);
       if (credentials) await this.runClient(credentials);
     });
     void this.renewSession();
@@ -57,10 +58,11 @@ export class GuestSessionController {
     void this.renewSession();
   };
 
-  /** Deletes the group's credentials, cache, draft and outbox, and ends with `reason`. */
+  /** Deletes the group's credentials, settings, cache, draft and outbox, and ends with `reason`. */
   eraseLocalData = (reason: SessionEndReason): Promise<void> => {
     this.setState({ status: 'ended', reason });
     removeCredentials(this.groupId);
+    removeStoredValue(`notifications.${this.groupId}`);
     return this.enqueueTransition(() => this.releaseClient('eraseStoredData'));
   };
 
@@ -71,7 +73,7 @@ export class GuestSessionController {
 
   /** Transitions run one at a time, so two clients never share the stored state. */
   private enqueueTransition(runTransition: () => Promise<void>): Promise<void> {
-    this.lastTransition = this.lastTransition.then(runTransition);
+    this.lastTransition = this.lastTransition.then(runTransition, runTransition);
     return this.lastTransition;
   }
 
@@ -117,7 +119,8 @@ export class GuestSessionController {
       mediaFiles,
     });
     this.observeClient(client, profileId);
-    this.setState({ status: 'ready', client, profileId });
+    // The session can end while the client starts.
+    if (this.getState().status !== 'ended') this.setState({ status: 'ready', client, profileId });
   }
 
   private observeClient(client: Client, profileId: string): void {

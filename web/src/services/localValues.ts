@@ -1,9 +1,10 @@
 const KEY_PREFIX = 'engawa.';
 
-type StorageKey = 'deviceKey' | 'language' | 'operatorToken' | `notifications.${string}`;
+type StorageKey =
+  'deviceKey' | 'language' | 'operatorToken' | `credentials.${string}` | `notifications.${string}`;
 
 // `localStorage` throws when it is blocked or full. No value is essential: the server's cookie
-// replaces the device key, an operator can sign in again, and the settings have defaults.
+// restores a guest, an operator can sign in again, and the settings have defaults.
 
 export function readStoredValue(key: StorageKey): string | undefined {
   try {
@@ -11,6 +12,14 @@ export function readStoredValue(key: StorageKey): string | undefined {
   } catch {
     return undefined;
   }
+}
+
+/** Returns the rest of each key that starts with `prefix`. Throws if storage is blocked. */
+export function listKeySuffixes(prefix: StorageKey): string[] {
+  const fullPrefix = KEY_PREFIX + prefix;
+  return Object.keys(localStorage)
+    .filter((key) => key.startsWith(fullPrefix))
+    .map((key) => key.slice(fullPrefix.length));
 }
 
 export function storeValue(key: StorageKey, value: string): void {

@@ -8,10 +8,9 @@ import { GuestSettingsButton } from '@/components/guest/GuestSettingsButton';
 import { InviteButton } from '@/components/guest/InviteButton';
 import { MeetingButton } from '@/components/meetings/MeetingButton';
 import { SearchButton } from '@/components/search/SearchButton';
+import { LazyBoundary } from '@/components/ui/LazyBoundary';
 import { UserText } from '@/components/ui/UserText';
 import { useMediaQuery } from '@/hooks/useMediaQuery';
-
-import { LazyDialogBoundary } from './LazyDialogBoundary';
 
 const GroupDialog = lazy(() => import('@/components/group/GroupDialog'));
 
@@ -47,9 +46,9 @@ function GroupTitle({ group }: { group: GroupData }) {
         )}
       </div>
       {isDialogOpen && (
-        <LazyDialogBoundary onClose={closeDialog}>
+        <LazyBoundary onClose={closeDialog}>
           <GroupDialog group={group} onClose={closeDialog} />
-        </LazyDialogBoundary>
+        </LazyBoundary>
       )}
     </div>
   );

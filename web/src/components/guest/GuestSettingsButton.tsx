@@ -3,8 +3,8 @@ import { lazy, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdSettings } from 'react-icons/md';
 
-import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 import { IconButton } from '@/components/ui/IconButton';
+import { LazyBoundary } from '@/components/ui/LazyBoundary';
 import { useSnackbar } from '@/components/ui/Snackbar';
 
 import type { SettingsView } from './SettingsMenu';
@@ -33,14 +33,14 @@ export function GuestSettingsButton({ groupId }: { groupId: string }) {
         onClick={() => setView('menu')}
       />
       {view && (
-        <LazyDialogBoundary onClose={closeDialog}>
+        <LazyBoundary onClose={closeDialog}>
           <GuestSettingsDialog
             groupId={groupId}
             view={view}
             onViewChange={setView}
             onClose={closeDialog}
           />
-        </LazyDialogBoundary>
+        </LazyBoundary>
       )}
     </>
   );

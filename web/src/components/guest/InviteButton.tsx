@@ -2,8 +2,8 @@ import { lazy, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdPersonAddAlt } from 'react-icons/md';
 
-import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 import { IconButton } from '@/components/ui/IconButton';
+import { LazyBoundary } from '@/components/ui/LazyBoundary';
 
 const InviteDialog = lazy(() => import('@/components/invites/InviteDialog'));
 
@@ -20,9 +20,9 @@ export function InviteButton({ groupId }: { groupId: string }) {
         onClick={() => setIsOpen(true)}
       />
       {isOpen && (
-        <LazyDialogBoundary onClose={closeDialog}>
+        <LazyBoundary onClose={closeDialog}>
           <InviteDialog groupId={groupId} onClose={closeDialog} />
-        </LazyDialogBoundary>
+        </LazyBoundary>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { useLeaveGroupMutation, type GroupData } from '@engawa/core/api/generated';
 import { useTranslation } from 'react-i18next';
 
-import { NAME_TAG, TextWithName } from '@/components/moderation/TextWithName';
+import { NAME_TAG, TextWithName } from '@/components/ui/TextWithName';
 import { useGuestSession } from '@/hooks/useGuestSession';
 
 import { ActionDialog } from './ActionDialog';

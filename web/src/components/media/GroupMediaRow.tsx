@@ -2,7 +2,7 @@ import { lazy, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdChevronRight, MdPhotoLibrary } from 'react-icons/md';
 
-import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
+import { LazyBoundary } from '@/components/ui/LazyBoundary';
 import { ListItem } from '@/components/ui/ListItem';
 
 const GroupMediaDialog = lazy(() => import('./GroupMediaDialog'));
@@ -21,9 +21,9 @@ export function GroupMediaRow({ groupId }: { groupId: string }) {
         onClick={() => setIsOpen(true)}
       />
       {isOpen && (
-        <LazyDialogBoundary onClose={closeDialog}>
+        <LazyBoundary onClose={closeDialog}>
           <GroupMediaDialog groupId={groupId} onClose={closeDialog} />
-        </LazyDialogBoundary>
+        </LazyBoundary>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import type { MediaViewerOptions } from '@engawa/core/media/useMediaViewer';
 import { lazy, useState, type ReactNode } from 'react';
 
-import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
+import { LazyBoundary } from '@/components/ui/LazyBoundary';
 import { MediaViewerContext } from '@/hooks/media/useOpenViewer';
 
 const MediaViewer = lazy(() => import('./viewer/MediaViewer'));
@@ -21,9 +21,9 @@ export function MediaViewerProvider({
     <MediaViewerContext value={setSelection}>
       {children}
       {selection && (
-        <LazyDialogBoundary onClose={closeViewer}>
+        <LazyBoundary onClose={closeViewer}>
           <MediaViewer groupId={groupId} {...selection} onClose={closeViewer} />
-        </LazyDialogBoundary>
+        </LazyBoundary>
       )}
     </MediaViewerContext>
   );

@@ -4,9 +4,9 @@ import { lazy, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdSearch } from 'react-icons/md';
 
-import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 import { ModerationFlow } from '@/components/moderation/ModerationFlow';
 import { Button } from '@/components/ui/Button';
+import { LazyBoundary } from '@/components/ui/LazyBoundary';
 
 import { MemberRow } from './MemberRow';
 
@@ -57,13 +57,13 @@ export function MemberList({ groupId }: { groupId: string }) {
         />
       )}
       {selection.selectedMember && (
-        <LazyDialogBoundary onClose={selection.closeSheet}>
+        <LazyBoundary onClose={selection.closeSheet}>
           <MemberSheet
             member={selection.selectedMember}
             onRequest={selection.openRequest}
             onClose={selection.closeSheet}
           />
-        </LazyDialogBoundary>
+        </LazyBoundary>
       )}
       <ModerationFlow request={selection.request} onClose={selection.closeRequest} />
     </div>

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AlertDialog } from '@/components/ui/AlertDialog';
 import { useSnackbar } from '@/components/ui/Snackbar';
-
-import { NAME_TAG, TextWithName } from './TextWithName';
+import { NAME_TAG, TextWithName } from '@/components/ui/TextWithName';
 
 interface BlockDialogProps {
   profile: ProfileData;

@@ -1,7 +1,7 @@
 import type { ModerationRequest } from '@engawa/core/moderation/moderationRequest';
 import { lazy } from 'react';
 
-import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
+import { LazyBoundary } from '@/components/ui/LazyBoundary';
 
 const BlockDialog = lazy(() => import('./BlockDialog'));
 const ReportDialog = lazy(() => import('./ReportDialog'));
@@ -16,9 +16,9 @@ interface ModerationFlowProps {
 export function ModerationFlow({ request, onClose }: ModerationFlowProps) {
   if (!request) return null;
   return (
-    <LazyDialogBoundary onClose={onClose}>
+    <LazyBoundary onClose={onClose}>
       {request.action === 'report' && <ReportDialog request={request} onClose={onClose} />}
       {request.action === 'block' && <BlockDialog profile={request.profile} onClose={onClose} />}
-    </LazyDialogBoundary>
+    </LazyBoundary>
   );
 }

@@ -12,10 +12,10 @@ import { closeEnclosingDialog } from '@/components/ui/Dialog';
 import { EmptyStateView } from '@/components/ui/EmptyStateView';
 import { Modal } from '@/components/ui/Modal';
 import { useSnackbar } from '@/components/ui/Snackbar';
+import { NAME_TAG, TextWithName } from '@/components/ui/TextWithName';
 import { UserText } from '@/components/ui/UserText';
 
 import { ReportForm } from './ReportForm';
-import { NAME_TAG, TextWithName } from './TextWithName';
 
 function DuplicateNotice() {
   const { t } = useTranslation();

@@ -4,12 +4,11 @@ import { MdNotifications, MdNotificationsOff } from 'react-icons/md';
 
 import { ListItem } from '@/components/ui/ListItem';
 import { Switch } from '@/components/ui/Switch';
-
 import {
   disableNotifications,
   enableNotifications,
   getNotificationStatus,
-} from './browserNotifications';
+} from '@/services/browserNotifications';
 
 export function NotificationsRow({ groupId }: { groupId: string }) {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdDelete, MdLockOpen, MdPersonOff } from 'react-icons/md';
 
-import { NAME_TAG, TextWithName } from '@/components/moderation/TextWithName';
 import { AlertDialog } from '@/components/ui/AlertDialog';
 import { CardSection } from '@/components/ui/Card';
 import { ListItem } from '@/components/ui/ListItem';
+import { NAME_TAG, TextWithName } from '@/components/ui/TextWithName';
 import { useReportAction } from '@/hooks/operator/useReportAction';
 
 const ACTION_APPEARANCES = {

@@ -3,8 +3,8 @@ import { useDateFormats } from '@engawa/core/i18n/useDateFormats';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NAME_TAG, TextWithName } from '@/components/moderation/TextWithName';
 import { CardSection } from '@/components/ui/Card';
+import { NAME_TAG, TextWithName } from '@/components/ui/TextWithName';
 import { UserText } from '@/components/ui/UserText';
 
 /** Separates its child elements with a middle dot. */

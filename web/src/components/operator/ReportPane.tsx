@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { MdArrowBack, MdSearchOff } from 'react-icons/md';
 import { useLocation } from 'wouter';
 
-import { NAME_TAG, TextWithName } from '@/components/moderation/TextWithName';
 import { EmptyStateView } from '@/components/ui/EmptyStateView';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { NAME_TAG, TextWithName } from '@/components/ui/TextWithName';
 import type { ReportListState } from '@/hooks/operator/useReportList';
 
 import { EnforcementActions } from './EnforcementActions';

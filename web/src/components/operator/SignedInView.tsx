@@ -5,10 +5,10 @@ import { MdLock } from 'react-icons/md';
 
 import { NoticePage } from '@/components/layout/NoticePage';
 import { PageLayout } from '@/components/layout/PageLayout';
-import { NAME_TAG, TextWithName } from '@/components/moderation/TextWithName';
 import { Button } from '@/components/ui/Button';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { NAME_TAG, TextWithName } from '@/components/ui/TextWithName';
 
 import { Inbox } from './Inbox';
 import { SignOutDialog } from './SignOutDialog';

@@ -3,8 +3,8 @@ import { lazy, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdSearch } from 'react-icons/md';
 
-import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
 import { IconButton } from '@/components/ui/IconButton';
+import { LazyBoundary } from '@/components/ui/LazyBoundary';
 import { useMediaQuery } from '@/hooks/useMediaQuery';
 
 const SearchDialog = lazy(() => import('./SearchDialog'));
@@ -32,14 +32,14 @@ export function SearchButton({ group }: { group: GroupData }) {
         <IconButton icon={MdSearch} label={t('search.placeholder')} onClick={openDialog} />
       )}
       {isOpen && (
-        <LazyDialogBoundary onClose={closeDialog}>
+        <LazyBoundary onClose={closeDialog}>
           <SearchDialog
             group={group}
             input={input}
             onInputChange={setInput}
             onClose={closeDialog}
           />
-        </LazyDialogBoundary>
+        </LazyBoundary>
       )}
     </>
   );

@@ -12,8 +12,7 @@ import { closeEnclosingDialog } from '@/components/ui/Dialog';
 import { EmptyStateView } from '@/components/ui/EmptyStateView';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
 import { InlineAlert } from '@/components/ui/InlineAlert';
-
-import { useTransferLink, type TransferOutcome } from './useTransferLink';
+import { useTransferLink, type TransferOutcome } from '@/hooks/useTransferLink';
 
 const OUTCOME_APPEARANCES = {
   used: { icon: MdCheck, tone: 'positive' },

@@ -11,8 +11,6 @@ interface ListItemContentProps {
   icon?: IconType;
   /** An avatar, in place of `icon`. It also makes the title semibold. */
   leading?: ReactElement;
-  /** The current setting or a time, in muted text after the title. */
-  value?: TextContent;
   /** A badge, or in a row without its own action a button or switch. */
   trailing?: ReactElement;
   trailingIcon?: IconType;
@@ -24,7 +22,6 @@ function ListItemContent({
   description,
   icon: Icon,
   leading,
-  value,
   trailing,
   trailingIcon: TrailingIcon,
   isDestructive,
@@ -45,11 +42,6 @@ function ListItemContent({
         </span>
         {description && <span className="text-bodySmall text-textMuted">{description}</span>}
       </span>
-      {value && (
-        <span className="max-w-[50%] shrink-0 text-end text-bodyMedium text-textMuted">
-          {value}
-        </span>
-      )}
       {trailing}
       {TrailingIcon && <TrailingIcon aria-hidden size={20} className="text-textMuted" />}
     </>

@@ -1,6 +1,6 @@
 import { lazy, useState } from 'react';
 
-import { LazyDialogBoundary } from '@/components/chat/LazyDialogBoundary';
+import { LazyBoundary } from '@/components/ui/LazyBoundary';
 
 const MeetingDialog = lazy(() => import('@/components/meetings/MeetingDialog'));
 
@@ -8,9 +8,9 @@ export function useMeetingDialog(groupId: string) {
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = () => setIsOpen(false);
   const dialog = isOpen && (
-    <LazyDialogBoundary onClose={closeDialog}>
+    <LazyBoundary onClose={closeDialog}>
       <MeetingDialog groupId={groupId} onClose={closeDialog} />
-    </LazyDialogBoundary>
+    </LazyBoundary>
   );
   return { dialog, openDialog: () => setIsOpen(true) };
 }

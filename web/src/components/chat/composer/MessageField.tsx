@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { MdOutlineEmojiEmotions } from 'react-icons/md';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { LazyBoundary } from '@/components/ui/LazyBoundary';
 import { useMediaQuery } from '@/hooks/useMediaQuery';
 import { isImeKeyEvent } from '@/utils/keyboard';
 import { MESSAGE_FIELD_ID } from '@/utils/messageField';
-
-import { LazyDialogBoundary } from '../LazyDialogBoundary';
 
 const EmojiDialog = lazy(() => import('../emoji/EmojiDialog'));
 
@@ -88,9 +87,9 @@ export function MessageField({
         onClick={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
-        <LazyDialogBoundary onClose={closePicker}>
+        <LazyBoundary onClose={closePicker}>
           <EmojiDialog onSelect={insertEmoji} onClose={closePicker} />
-        </LazyDialogBoundary>
+        </LazyBoundary>
       )}
     </div>
   );

@@ -2,9 +2,8 @@ import type { GroupData } from '@engawa/core/api/generated';
 import type { ChatRow, MessageRow } from '@engawa/core/chat/rows';
 import { lazy } from 'react';
 
+import { LazyBoundary } from '@/components/ui/LazyBoundary';
 import type { DialogRequest, MenuRequest } from '@/hooks/chat/useMessageActions';
-
-import { LazyDialogBoundary } from '../LazyDialogBoundary';
 
 const MessageContextMenu = lazy(() => import('./MessageContextMenu'));
 const MessageDialog = lazy(() => import('./MessageDialog'));
@@ -35,23 +34,23 @@ export function MessageOverlays({
   return (
     <>
       {menuRequest && (
-        <LazyDialogBoundary onClose={onCloseMenu}>
+        <LazyBoundary onClose={onCloseMenu}>
           <MessageContextMenu
             {...menuRequest}
             row={getCurrentRow(rows, menuRequest.row)}
             group={group}
             onClose={onCloseMenu}
           />
-        </LazyDialogBoundary>
+        </LazyBoundary>
       )}
       {dialogRequest && (
-        <LazyDialogBoundary onClose={onCloseDialog}>
+        <LazyBoundary onClose={onCloseDialog}>
           <MessageDialog
             type={dialogRequest.type}
             row={getCurrentRow(rows, dialogRequest.row)}
             onClose={onCloseDialog}
           />
-        </LazyDialogBoundary>
+        </LazyBoundary>
       )}
     </>
   );

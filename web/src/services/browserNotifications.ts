@@ -1,6 +1,5 @@
-import { readStoredValue, removeStoredValue, storeValue } from '@/services/localValues';
-
-import type { NotificationRequest } from '../../../worker/messages';
+import type { NotificationRequest } from '../../worker/messages';
+import { readStoredValue, removeStoredValue, storeValue } from './localValues';
 
 export type NotificationStatus = 'on' | 'off' | 'denied' | 'unsupported';
 

@@ -2,16 +2,16 @@ import { Suspense, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
-import { useSnackbar } from '@/components/ui/Snackbar';
+import { useSnackbar } from './Snackbar';
 
-interface LazyDialogBoundaryProps {
+interface LazyBoundaryProps {
   /** Unmounts a dialog that failed to load. */
   onClose?: () => void;
   children: ReactNode;
 }
 
 /** Keeps the chat usable when the code of a dialog or pane cannot be downloaded. */
-export function LazyDialogBoundary({ onClose, children }: LazyDialogBoundaryProps) {
+export function LazyBoundary({ onClose, children }: LazyBoundaryProps) {
   const { t } = useTranslation();
   const { showSnackbar } = useSnackbar();
 

@@ -1,5 +1,5 @@
-import { RichText } from '@/components/ui/RichText';
-import { UserText } from '@/components/ui/UserText';
+import { RichText } from './RichText';
+import { UserText } from './UserText';
 
 /** The interpolation values that turn a text's `{{name}}` into the tag of `TextWithName`. */
 export const NAME_TAG = { name: '<name/>' };
