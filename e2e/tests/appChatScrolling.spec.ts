@@ -86,4 +86,12 @@ test('the app opens at the first unread message, and moves only when it is at th
     await sendMessage(tom, 'One more thing');
     await expect(list.getByText('One more thing')).toBeInViewport({ ratio: 1 });
   });
+
+  await test.step('the list follows consecutive tall messages', async () => {
+    for (const round of [1, 2, 3, 4]) {
+      await sendMessage(tom, `Round ${round}${'\nBlack wins'.repeat(15)}`);
+      await expect(list.getByText(`Round ${round}`)).toBeInViewport();
+    }
+    await expect(list.getByText('Round 4')).toBeInViewport({ ratio: 1 });
+  });
 });

@@ -105,6 +105,8 @@ export function MessageList({
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
+          // A message that arrives during the animation would find the list short of its end.
+          animateAutoScrollToBottom: false,
         }}
         contentContainerStyle={CONTENT_STYLE}
         keyboardDismissMode="on-drag"
