@@ -168,6 +168,17 @@ describe('editor', () => {
 
     expect(await screen.findByText('No meeting planned')).toBeOnTheScreen();
   });
+
+  test('clears a past meeting from the form of the next one', async () => {
+    await openMeeting(await createGroupWithMeeting(-1));
+    await pressButton('Plan the next one');
+
+    await pressButton('Clear the last meeting');
+    await screen.findByText('Clear the last meeting?');
+    await pressButton('Clear the last meeting');
+
+    expect(await screen.findByText('No meeting planned')).toBeOnTheScreen();
+  });
 });
 
 describe('Meetings tab', () => {

@@ -26,6 +26,7 @@ export function MeetingEditor({ group }: { group: GroupData }) {
   }
 
   const title = editor.isEditing ? t('meetings.edit') : t('meetings.plan');
+  const clearLabel = t(editor.isEditing ? 'meetings.clear.action' : 'meetings.clear.lastAction');
   const footer = (
     <>
       {saveRequest.error && (
@@ -73,7 +74,7 @@ export function MeetingEditor({ group }: { group: GroupData }) {
         <AppButton
           variant="destructiveText"
           icon="event-busy"
-          label={t('meetings.clear.action')}
+          label={clearLabel}
           disabled={saveRequest.isLoading}
           onPress={() => setIsClearDialogOpen(true)}
         />
@@ -81,9 +82,9 @@ export function MeetingEditor({ group }: { group: GroupData }) {
       <AlertDialog
         isDestructive
         isOpen={isClearDialogOpen && !clearRequest.isSuccess}
-        title={t('meetings.clear.title')}
+        title={t(editor.isEditing ? 'meetings.clear.title' : 'meetings.clear.lastTitle')}
         message={t('meetings.clear.message')}
-        confirmLabel={t('meetings.clear.action')}
+        confirmLabel={clearLabel}
         cancelLabel={t('meetings.clear.cancel')}
         isPending={clearRequest.isLoading}
         error={clearRequest.error && getErrorText(clearRequest.error)}
