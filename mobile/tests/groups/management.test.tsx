@@ -1,6 +1,7 @@
 import {
   addGuest,
   addMember,
+  callApi,
   createGroup,
   sendMessage,
   type User,
@@ -120,6 +121,16 @@ describe('Group details', () => {
     await pressButton('Leave group');
 
     expect(await screen.findByText('Leave Go Club?')).toBeOnTheScreen();
+  });
+
+  test('a member is notified on receiving the creator role', async () => {
+    const creator = await createGroup(getServer());
+    const { profileId, ...member } = await addMember(creator);
+    await openDetails(member);
+
+    await act(() => callApi(creator, 'PUT', `/groups/${creator.groupId}/creator`, { profileId }));
+
+    expect(await screen.findByText('You’re now the creator of Go Club')).toBeOnTheScreen();
   });
 
   test('a deletion that failed offline can be repeated, and removes the group for everyone', async () => {

@@ -2,6 +2,7 @@ import { useGetCurrentUserQuery } from '@engawa/core/api/generated';
 
 import { PermissionSheet } from '@/components/modals/PermissionSheet';
 import { useBadgeCount } from '@/hooks/notifications/useBadgeCount';
+import { useCreatorRoleSnackbar } from '@/hooks/notifications/useCreatorRoleSnackbar';
 import { useNotificationDelivery } from '@/hooks/notifications/useNotificationDelivery';
 import { useNotificationDismissal } from '@/hooks/notifications/useNotificationDismissal';
 import { useNotificationTaps } from '@/hooks/notifications/useNotificationTaps';
@@ -24,6 +25,7 @@ export function NotificationHandler() {
   useNotificationDismissal(groupId);
   useNotificationTaps();
   useBadgeCount(user?.notificationsEnabled === false);
+  useCreatorRoleSnackbar();
 
   return (
     <>
