@@ -48,6 +48,10 @@ const { textPrimary, textMuted, textOnFill } = THEME_COLORS.light;
 const LINE_HEIGHT_RATIO = 1.3;
 const STEP_NAMES = ['scan', 'name', 'chat'] as const;
 const STEP_SPACING = 176;
+const NAME_FRAME_WIDTH = 491;
+const MIN_SINGLE_LINE_FONT_SIZE = 34;
+const FIRST_FULL_WIDTH_CHARACTER = '\u1100';
+const NARROW_CHARACTER_WIDTH_EM = 0.65;
 
 function centerFrame(top: number, width: number, height: number, offset = 0): PosterFrame {
   return { left: (A4_SIZE.width - width) / 2 + offset, top, width, height };
@@ -65,10 +69,19 @@ function layOutText(
   return { text, frame, maxLineCount, style: { fontSize, lineHeight, fontWeight, color } };
 }
 
-/** The size at which a name of this length fits the cover, even in full-width characters. */
+function estimateWidthInEm(text: string): number {
+  return [...text]
+    .map((character) => (character < FIRST_FULL_WIDTH_CHARACTER ? NARROW_CHARACTER_WIDTH_EM : 1))
+    .reduce((total, width) => total + width, 0);
+}
+
+/** The size at which `name` fits the cover, even in full-width characters. */
 function getNameFontSize(name: string): number {
   const length = countCodePoints(name);
   if (length <= 8) return 58;
+  // A name that slightly exceeds one line shrinks, so that its last character does not wrap alone.
+  const singleLineSize = Math.floor(NAME_FRAME_WIDTH / estimateWidthInEm(name));
+  if (singleLineSize >= MIN_SINGLE_LINE_FONT_SIZE) return Math.min(singleLineSize, 44);
   if (length <= 18) return 44;
   return length <= 36 ? 34 : 26;
 }
@@ -106,7 +119,7 @@ export function buildPoster(i18n: I18n, { group, invite, language, now }: Poster
       layOutText(t('invites.poster.caption'), centerFrame(54, 491, 28), 20, 600, textOnFill),
       layOutText(
         group.name,
-        centerFrame(82, 491, 136),
+        centerFrame(82, NAME_FRAME_WIDTH, 136),
         getNameFontSize(group.name),
         700,
         textOnFill,
