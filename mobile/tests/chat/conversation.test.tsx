@@ -134,8 +134,10 @@ describe('replies and reactions', () => {
     await openMessageMenu(QUESTION);
     await pressButton('Reply');
     await submitMessage('Of course');
-    expect(await screen.findByLabelText('Go to the original message')).toHaveTextContent(
-      `Mia${QUESTION}`,
+    await waitFor(() =>
+      expect(screen.getByLabelText('Go to the original message')).toHaveTextContent(
+        `Mia${QUESTION}`,
+      ),
     );
     await waitFor(async () => expect((await listMessages(ken))[1]?.replyTo?.id).toBe(question.id));
 

@@ -9,6 +9,7 @@ import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { Provider } from 'react-redux';
 
+import { CallProvider } from '@/calls/CallProvider';
 import { MessageText } from '@/components/chat/message/MessageText';
 import type { StackParamList } from '@/navigation/types';
 import { ChatScreen } from '@/screens/ChatScreen';
@@ -60,9 +61,11 @@ async function renderLargeChat() {
 
   await renderWithProviders(
     <Provider store={client.store}>
-      <Stack.Navigator>
-        <Stack.Screen name="Chat" component={ChatScreen} initialParams={{ groupId }} />
-      </Stack.Navigator>
+      <CallProvider>
+        <Stack.Navigator>
+          <Stack.Screen name="Chat" component={ChatScreen} initialParams={{ groupId }} />
+        </Stack.Navigator>
+      </CallProvider>
     </Provider>,
     { services },
   );

@@ -20,9 +20,10 @@ export function useTextInsertion(value: string, onChangeText: (text: string) => 
     onChangeText(text);
   }
 
+  /** Reads only refs, because rn-emoji-keyboard keeps the handler of its first render. */
   function insertText(text: string) {
-    const prefix = value.slice(0, selection.current.start) + text;
-    const suffix = value.slice(selection.current.end);
+    const prefix = enteredText.current.slice(0, selection.current.start) + text;
+    const suffix = enteredText.current.slice(selection.current.end);
     selection.current = { start: prefix.length, end: prefix.length };
     changeText(prefix + suffix);
   }
