@@ -1,6 +1,5 @@
 import { addGuest, callApi, createGroup, signInUser } from '@engawa/test-support/clients';
 import { blockMember } from '@engawa/test-support/moderation';
-import type { Page } from '@playwright/test';
 
 import { openChat, pressExactButton } from '../support/appNavigation';
 import { suspendRequests } from '../support/pendingRequests';

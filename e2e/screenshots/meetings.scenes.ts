@@ -1,6 +1,5 @@
 import { addMember, createGroup } from '@engawa/test-support/clients';
 import { answerMeeting, getTokyoTime, planMeeting } from '@engawa/test-support/meetings';
-import type { Page } from '@playwright/test';
 
 import { openChat, pressExactButton } from '../support/appNavigation';
 import { openAppThroughProxy } from '../support/appNetwork';

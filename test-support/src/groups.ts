@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { callApi, type Member, signInUser, type User } from './clients';
+import { callApi, signInUser, type User } from './clients';
 import { executeSql, type ServerInfo } from './server';
 
 /** Returns a user who has created "Go Club" and has not chosen a display name. */

@@ -40,13 +40,13 @@ function addSendingListener(startListening: StartListening): void {
   startListening({
     predicate: (_, state, previous) =>
       state.outbox.entries !== previous.outbox.entries || state.connection !== previous.connection,
-    effect: (_, { dispatch, getState }) => {
+    effect: (_, listenerApi) => {
       activeSends.forEach(({ clientId, controller }) => {
-        if (!selectOutboxEntry(getState(), clientId)) {
+        if (!selectOutboxEntry(listenerApi.getState(), clientId)) {
           controller.abort();
         }
       });
-      dispatch(startSends());
+      listenerApi.dispatch(startSends());
     },
   });
 }
@@ -56,11 +56,11 @@ function addReconciliationListener(startListening: StartListening): void {
   startListening({
     predicate: (_, state, previous) =>
       state.chats !== previous.chats && selectOutboxEntries(state).length > 0,
-    effect: (_, { dispatch, getState }) => {
-      for (const { groupId, clientId } of selectOutboxEntries(getState())) {
-        const messages = selectChat(getState(), groupId)?.messages;
+    effect: (_, listenerApi) => {
+      for (const { groupId, clientId } of selectOutboxEntries(listenerApi.getState())) {
+        const messages = selectChat(listenerApi.getState(), groupId)?.messages;
         if (messages?.some((message) => message.clientId === clientId)) {
-          dispatch(removeOutboxEntry(clientId));
+          listenerApi.dispatch(removeOutboxEntry(clientId));
         }
       }
     },
@@ -77,12 +77,14 @@ function addFileCleanupListener(startListening: StartListening): void {
   startListening({
     predicate: (_, state, previous) =>
       state.outbox.entries !== previous.outbox.entries || state.drafts !== previous.drafts,
-    effect: async (_, { getState, getOriginalState, extra }) => {
-      const usedIds = new Set(listLocalMedia(getState()).map((media) => media.fileId));
-      const unused = listLocalMedia(getOriginalState()).filter(
+    effect: async (_, listenerApi) => {
+      const usedIds = new Set(listLocalMedia(listenerApi.getState()).map((media) => media.fileId));
+      const unused = listLocalMedia(listenerApi.getOriginalState()).filter(
         ({ fileId }) => !usedIds.has(fileId),
       );
-      await Promise.allSettled(unused.map((media) => extra.mediaFiles.deleteFile(media)));
+      await Promise.allSettled(
+        unused.map((media) => listenerApi.extra.mediaFiles.deleteFile(media)),
+      );
     },
   });
 }

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 
-import { formatInAllLanguages, NOW } from '../tests/formatInAllLanguages';
+import { formatInAllLanguages } from '../tests/formatInAllLanguages';
 
 beforeEach(() => {
   vi.stubEnv('TZ', 'America/New_York');

@@ -52,6 +52,7 @@ export function Dialog({
     <dialog
       ref={dialogRef}
       // Chrome ignores `preventDefault` on a second `cancel` event, and Safari lacks `closedby`.
+      // eslint-disable-next-line react/no-unknown-property -- The rule predates the attribute.
       closedby={isDismissible ? undefined : 'none'}
       className={clsx(
         'dialog-transition text-start text-bodyLarge text-textPrimary backdrop:bg-scrim',
