@@ -1,5 +1,6 @@
 import type { GroupData } from '@engawa/core/api/generated';
 import { useChat } from '@engawa/core/chat/useChat';
+import { usePagingRetry } from '@engawa/core/chat/usePagingRetry';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -25,6 +26,7 @@ export function Conversation({ group }: { group: GroupData }) {
   const chat = useChat(group);
   const { scrollTarget, showPage } = useScrollTarget(chat.loadPage);
   const { actions, modal, inputRef, editedMessage, setEditedMessage } = useMessageActions(showPage);
+  usePagingRetry(chat.paging, showPage);
   useFocusSequence(chat.isPositioned, actions.jumpToMessage);
 
   function renderMessages() {

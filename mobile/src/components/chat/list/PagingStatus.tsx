@@ -1,6 +1,3 @@
-import { selectIsOnline } from '@engawa/core/realtime/connectionSlice';
-import { useAppSelector } from '@engawa/core/store/hooks';
-import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,19 +10,8 @@ interface PagingStatusProps {
   onRetry: () => void;
 }
 
-/** Also retries when the connection returns. */
 function PagingFailure({ onRetry }: Pick<PagingStatusProps, 'onRetry'>) {
   const { t } = useTranslation();
-  const isOnline = useAppSelector(selectIsOnline);
-  const wasOnline = useRef(isOnline);
-  const retryPage = useEffectEvent(onRetry);
-
-  useEffect(() => {
-    if (isOnline && !wasOnline.current) {
-      retryPage();
-    }
-    wasOnline.current = isOnline;
-  }, [isOnline]);
 
   return (
     <View className="absolute inset-x-3 top-2">
