@@ -42,6 +42,8 @@ class AppContext:
         self.settings = settings
         self.adapters = adapters
         self.engine = create_engine(settings)
+        # Shares the pool, and saves the round trips of BEGIN and COMMIT.
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.emitter = EventEmitter(settings)
         self.rate_limiter = RateLimiter(settings)
         self._batchers: dict[BatchedOperation[Any], Batcher[Any]] = {}

@@ -16,7 +16,6 @@ from sqlalchemy import (
     make_url,
 )
 from sqlalchemy.ext.asyncio import (
-    AsyncConnection,
     AsyncEngine,
     AsyncSession,
     create_async_engine,
@@ -81,13 +80,6 @@ class DatabaseSession(AsyncSession):
         """Start a transaction whose statements all read one snapshot."""
         await self.rollback()
         await self.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-
-    async def begin_autocommit(self) -> AsyncConnection:
-        """Commit each statement by itself, which saves the round trips of BEGIN and COMMIT.
-
-        Call this before the first statement. It lasts until `commit` or `rollback`.
-        """
-        return await self.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
     async def commit(self) -> None:
         callbacks, self._commit_callbacks = self._commit_callbacks, []

@@ -96,20 +96,19 @@ async def insert_message(
 
 
 async def insert_without_transaction(
-    db: DatabaseSession, settings: Settings, session_id: UUID, request: MessageSend
+    context: AppContext, session_id: UUID, request: MessageSend
 ) -> InsertedMessage | None:
     try:
-        return await insert_message(await db.begin_autocommit(), settings, session_id, request)
+        async with context.autocommit_engine.connect() as connection:
+            return await insert_message(connection, context.settings, session_id, request)
     except IntegrityError:
         # A concurrent repeat of `client_id`. ON CONFLICT DO NOTHING would skip a revision.
         return None
 
 
-async def commit_message(
-    context: AppContext, db: DatabaseSession, inserted: InsertedMessage
-) -> MessageData:
-    db.queue_event(MESSAGE_NEW, inserted.message, inserted.recipient_ids)
-    await db.commit()
+async def announce_message(context: AppContext, inserted: InsertedMessage) -> MessageData:
+    """Call this after the commit."""
+    await context.emitter.emit_event(MESSAGE_NEW, inserted.message, inserted.recipient_ids)
     if context.adapters.push_gateway is not None:
         context.add_to_batch(ENQUEUE_NOTIFICATIONS, inserted.message.id)
     return inserted.message
@@ -135,7 +134,8 @@ async def send_in_transaction(
         raise ApiError(ErrorCode.AUTHENTICATION_REQUIRED, "session was revoked during the send")
     await attach_uploads(db, sender_id, inserted.message.id, request.attachment_ids)
     inserted.message = await load_message(db, inserted.message.id)
-    return await commit_message(context, db, inserted)
+    await db.commit()
+    return await announce_message(context, inserted)
 
 
 async def send_message(
@@ -147,10 +147,13 @@ async def send_message(
     the group's row lock, where it can add attachments and name the cause of a refusal.
     """
     check_has_content(request.body, len(request.attachment_ids))
-    if not request.attachment_ids:
-        if inserted := await insert_without_transaction(db, context.settings, session_id, request):
-            if request.reply_to_id:
-                inserted.message = await load_message(db, inserted.message.id)
-            return await commit_message(context, db, inserted)
-        await db.rollback()
-    return await send_in_transaction(context, db, session_id, request)
+    inserted = (
+        None
+        if request.attachment_ids
+        else await insert_without_transaction(context, session_id, request)
+    )
+    if inserted is None:
+        return await send_in_transaction(context, db, session_id, request)
+    if request.reply_to_id:
+        inserted.message = await load_message(db, inserted.message.id)
+    return await announce_message(context, inserted)

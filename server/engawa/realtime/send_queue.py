@@ -5,6 +5,7 @@ into this one, and the emitter writes here directly.
 """
 
 import asyncio
+from collections import deque
 from contextlib import suppress
 
 from starlette.status import WS_1008_POLICY_VIOLATION
@@ -16,33 +17,41 @@ SCOPE_KEY = "engawa.send_queue"
 
 
 def count_characters(message: Message) -> int:
-    return len(message.get("text") or "")
+    return len(message and message.get("text") or "")
 
 
 class SendQueue:
     def __init__(self) -> None:
         self.has_overflowed = False
-        self._messages: asyncio.Queue[Message | None] = asyncio.Queue()
+        # `asyncio.Queue` costs several times more per message. None ends the queue.
+        self._messages: deque[Message | None] = deque()
+        self._has_messages: asyncio.Future[None] = asyncio.Future()
         self._character_count = 0
 
-    def put_message(self, message: Message) -> None:
+    def put_message(self, message: Message | None) -> None:
         """After an overflow, discard every message, so that the pings time out."""
         self._character_count += count_characters(message)
         self.has_overflowed |= self._character_count > MAX_QUEUED_CHARACTERS
-        if not self.has_overflowed:
-            self._messages.put_nowait(message)
-
-    def close_queue(self) -> None:
-        self._messages.put_nowait(None)
+        if self.has_overflowed:
+            return
+        self._messages.append(message)
+        if not self._has_messages.done():
+            self._has_messages.set_result(None)
 
     async def write_messages(self, send: Send) -> None:
-        """Return when the queue is closed and empty, or when the client has disconnected."""
+        """Return at the end of the queue, or when the client has disconnected."""
         with suppress(OSError):
-            while message := await self._messages.get():
-                await send(message)
-                self._character_count -= count_characters(message)
-                if message["type"] == "websocket.close":
-                    return
+            while True:
+                await self._has_messages
+                self._has_messages = asyncio.Future()
+                while self._messages:
+                    message = self._messages.popleft()
+                    if message is None:
+                        return
+                    await send(message)
+                    self._character_count -= count_characters(message)
+                    if message["type"] == "websocket.close":
+                        return
 
 
 def get_send_queue(scope: Scope) -> SendQueue:
@@ -55,6 +64,8 @@ class SendQueueMiddleware:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "websocket":
+            return await self._app(scope, receive, send)
         queue = scope[SCOPE_KEY] = SendQueue()
 
         async def receive_message() -> Message:
@@ -69,7 +80,7 @@ class SendQueueMiddleware:
         writer = asyncio.create_task(queue.write_messages(send))
         try:
             await self._app(scope, receive_message, send_message)
-            queue.close_queue()
+            queue.put_message(None)
             await asyncio.wait([writer], timeout=CLOSE_TIMEOUT_SECONDS)
         finally:
             writer.cancel()

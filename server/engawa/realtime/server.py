@@ -80,15 +80,23 @@ class SocketDispatcher:
         socket.pending_event_count += 1
         try:
             check_pending_event_count(socket)
-            payload = parse_payload(event, arguments)
-            async with self._context.open_database() as db:
-                request = EventRequest(self._context, db, socket.session_id)
-                result = await event.handler(request, payload)
+            result = await self._run_handler(event, socket, parse_payload(event, arguments))
         except Exception as exception:
             return {"error": convert_exception(exception).body.model_dump(mode="json")}
         finally:
             socket.pending_event_count -= 1
         return {"data": result and result.model_dump(mode="json")}
+
+    async def _run_handler(
+        self, event: ClientEvent, socket: ConnectedSocket, payload: Schema
+    ) -> Schema | None:
+        db = self._context.open_database()
+        try:
+            return await event.handler(EventRequest(self._context, db, socket.session_id), payload)
+        finally:
+            # `async with` would start a task even to close a session that has no connection.
+            if db.in_transaction():
+                await db.close()
 
 
 def create_socket_server(
