@@ -29,7 +29,7 @@ export const MemberRow = memo(function MemberRow({ member, onSelect }: MemberRow
       >
         <ProfileAvatar profileId={profile.id} name={name} avatarUrl={profile.avatarUrl} size={32} />
         <span className="flex min-w-0 grow flex-col items-start">
-          <UserText className="max-w-full truncate font-medium desktop:text-bodyMedium desktop:font-medium">
+          <UserText className="line-clamp-2 max-w-full font-medium desktop:text-bodyMedium desktop:font-medium">
             {name}
           </UserText>
           {labels && <span className="text-bodySmall text-textMuted">{labels}</span>}
