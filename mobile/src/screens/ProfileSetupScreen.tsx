@@ -41,7 +41,9 @@ function ProfileSetupForm({ group }: { group: GroupData }) {
   const { currentProfile } = group;
   const isCreator = currentProfile.role === 'creator';
   const profileForm = useProfileForm(currentProfile, { onFailure: () => playHaptic('error') });
-  const { dialogProps } = useDiscardPrompt(profileForm.isDirty && !currentProfile.isMember);
+  // The prompt would block the navigation that follows leaving the group.
+  const needsPrompt = profileForm.isDirty && !currentProfile.isMember && !isExitOpen;
+  const { dialogProps } = useDiscardPrompt(needsPrompt);
   useChatRedirect(group);
 
   function fillName(displayName: string) {
