@@ -42,6 +42,8 @@ const configProject = {
 
 module.exports = {
   projects: [createPlatformProject('ios'), createPlatformProject('android'), configProject],
+  // Tests spend half their time waiting for the server and for press durations.
+  maxWorkers: '100%',
   // With an empty cache, a file's first test also waits for Babel.
   testTimeout: 60_000,
 };

@@ -1,9 +1,13 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 import { PHONE_VIEWPORT } from './viewports';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// All workers share one server process.
+const MAX_WORKER_COUNT = 4;
 
 function findChromium(): string {
   const executablePath =
@@ -22,6 +26,7 @@ export const baseConfig = defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

@@ -9,6 +9,13 @@ async function getTop(locator: Locator): Promise<number> {
   return locator.evaluate((element) => Math.round(element.getBoundingClientRect().top));
 }
 
+function getCentre(locator: Locator): Promise<number> {
+  return locator.evaluate((element) => {
+    const { top, height } = element.getBoundingClientRect();
+    return top + height / 2;
+  });
+}
+
 test('acceptance check 7: an old search result scrolls into view in the app', async ({
   server,
   openApp,
@@ -28,9 +35,10 @@ test('acceptance check 7: an old search result scrolls into view in the app', as
   await app.getByRole('searchbox').fill('room');
   await app.getByRole('button', { name: /practice room B/ }).click();
 
-  const listCentre = (await getTop(list)) + (await list.evaluate((node) => node.clientHeight)) / 2;
+  const message = list.getByText('practice room B');
+  await expect(message).toBeInViewport();
   await expect
-    .poll(async () => Math.abs((await getTop(list.getByText('practice room B'))) - listCentre))
+    .poll(async () => Math.abs((await getCentre(message)) - (await getCentre(list))))
     .toBeLessThan(40);
 
   const newerPage = app.waitForResponse(/afterSequence/);

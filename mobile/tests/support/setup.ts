@@ -48,3 +48,6 @@ jest.mock('react-native-paper/lib/module/components/MaterialCommunityIcon', () =
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
