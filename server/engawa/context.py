@@ -48,8 +48,9 @@ class AppContext:
         self.rate_limiter = RateLimiter(settings)
         self._batchers: dict[BatchedOperation[Any], Batcher[Any]] = {}
 
-    def open_database(self) -> DatabaseSession:
-        return DatabaseSession(self.engine, self.emitter, self.adapters.job_queue)
+    def open_database(self, *, is_autocommit: bool = False) -> DatabaseSession:
+        engine = self.autocommit_engine if is_autocommit else self.engine
+        return DatabaseSession(engine, self.emitter, self.adapters.job_queue)
 
     def add_to_batch(self, operation: BatchedOperation[ItemT], item: ItemT) -> None:
         if operation not in self._batchers:

@@ -17,8 +17,9 @@ async def get_context(request: Request) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def open_database(context: Context) -> AsyncIterator[DatabaseSession]:
-    async with context.open_database() as db:
+async def open_database(request: Request, context: Context) -> AsyncIterator[DatabaseSession]:
+    # Under READ COMMITTED, a transaction makes no difference to a request that only reads.
+    async with context.open_database(is_autocommit=request.method == "GET") as db:
         yield db
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -17,18 +17,20 @@ from engawa.moderation.targets import get_target_profile
 from engawa.profiles.models import Profile
 from engawa.profiles.schemas import ProfileData
 
+BLOCKER = aliased(Profile)
+BLOCKS_OF_PRINCIPAL = (
+    select(Profile, Group.name, Block.created_at)
+    .join(Group, Group.id == Profile.group_id)
+    .join(Block, Block.blocked_profile_id == Profile.id)
+    .join(BLOCKER, BLOCKER.id == Block.blocker_profile_id)
+    .where(BLOCKER.principal_id == bindparam("principal_id"))
+    .order_by(Block.created_at.desc())
+)
+
 
 async def list_blocks(db: DatabaseSession, principal_id: UUID) -> list[BlockData]:
     """List the newest first. Former groups are included, since their blocks still stop calls."""
-    blocker = aliased(Profile)
-    rows = await db.execute(
-        select(Profile, Group.name, Block.created_at)
-        .join(Group, Group.id == Profile.group_id)
-        .join(Block, Block.blocked_profile_id == Profile.id)
-        .join(blocker, blocker.id == Block.blocker_profile_id)
-        .where(blocker.principal_id == principal_id)
-        .order_by(Block.created_at.desc())
-    )
+    rows = await db.execute(BLOCKS_OF_PRINCIPAL, {"principal_id": principal_id})
     return [
         BlockData(
             profile=ProfileData.model_validate(profile),

@@ -52,7 +52,7 @@ class SocketDispatcher:
     async def handle_connect(self, sid: str, environ: dict[str, Any], auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
-            async with self._context.open_database() as db:
+            async with self._context.open_database(is_autocommit=True) as db:
                 caller = await authenticate_token(
                     db, self._context.settings, token if isinstance(token, str) else None
                 )
