@@ -24,7 +24,11 @@ export function useProfileForm(
     },
     onFailure: (failure) => {
       if (failure?.code === 'display_name_taken') {
-        form.setError('displayName', { message: getErrorText(failure) }, { shouldFocus: true });
+        form.setError(
+          'displayName',
+          { type: failure.code, message: getErrorText(failure) },
+          { shouldFocus: true },
+        );
       }
       onFailure?.();
     },
