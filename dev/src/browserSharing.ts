@@ -10,4 +10,6 @@ export const browserSharing: Sharing = {
     link.click();
     return Promise.resolve();
   },
+  // Downloads belong to the browser, so the preview has no copy to delete.
+  deleteExportFiles: () => {},
 };

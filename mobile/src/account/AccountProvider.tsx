@@ -92,6 +92,7 @@ export function AccountProvider({ children }: { children: ReactNode }) {
       setState({ status: 'signedOut', reason });
       await client?.eraseStoredData();
       await Image.clearDiskCache();
+      services.sharing.deleteExportFiles();
     }
 
     return {

@@ -1,6 +1,7 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { deleteExportFiles } from './exportFiles';
 import type { Sharing } from './types';
 
 export const sharing: Sharing = {
@@ -8,4 +9,5 @@ export const sharing: Sharing = {
     await Share.share({ message: text });
   },
   shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+  deleteExportFiles,
 };

@@ -15,6 +15,8 @@ export interface Sharing {
   shareText: (text: string) => Promise<void>;
   /** `uri` is a local file. iOS takes the type from its extension, Android from `mimeType`. */
   shareFile: (file: { uri: string; mimeType: string }) => Promise<void>;
+  /** Deletes the local copies that were made for sharing, printing and the calendar. */
+  deleteExportFiles: () => void;
 }
 
 export type PermissionKind = 'camera' | 'photos' | 'microphone' | 'notifications';

@@ -121,6 +121,15 @@ describe('sign-out', () => {
     expect((await AsyncStorage.getAllKeys()).join()).not.toContain(user.userId);
   });
 
+  test('deletes the exported files', async () => {
+    const { services } = await renderApp(await signInUser(getServer()));
+
+    await confirmSetting('Sign out');
+
+    await screen.findByRole('button', SIGN_IN_BUTTON);
+    await waitFor(() => expect(services.sharing.deleteExportFiles).toHaveBeenCalledTimes(1));
+  });
+
   test('works offline, and revokes the session once the server is reachable', async () => {
     const user = await signInUser(getServer());
     const { proxy, services } = await createProxiedServices();

@@ -1,17 +1,13 @@
+import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { deviceInviteServices } from '@/services/invite/deviceInviteServices';
 
-const PDF_URI = 'file:///cache/Print/1.pdf';
-const mockMove = jest.fn();
+const PDF_URI = `${Paths.cache.uri}exports/poster.pdf`;
 
 jest.mock('expo-print');
 jest.mock('expo-sharing');
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: jest.fn((...segments: string[]) => ({ uri: segments.join('/'), move: mockMove })),
-}));
 
 const { printDocument, sharePdf } = deviceInviteServices.printing;
 
@@ -20,7 +16,11 @@ function rejectPrinting(code: string) {
 }
 
 beforeEach(() => {
-  jest.mocked(printToFileAsync).mockResolvedValue({ uri: PDF_URI, numberOfPages: 1 });
+  jest.mocked(printToFileAsync).mockImplementation(async () => {
+    const file = new File(Paths.cache, 'printed.pdf');
+    file.create();
+    return { uri: file.uri, numberOfPages: 1 };
+  });
 });
 
 test('printDocument prints an A4 PDF of the document', async () => {
@@ -45,10 +45,11 @@ test('printDocument rejects when the print job fails', async () => {
 });
 
 test('sharePdf shares the PDF under fileName, replacing an earlier one', async () => {
-  const uri = 'file:///cache/poster.pdf';
+  await sharePdf('<p></p>', 'go-club.pdf');
 
-  await sharePdf('<p></p>', 'poster.pdf');
+  await sharePdf('<p></p>', 'go-club.pdf');
 
-  expect(mockMove).toHaveBeenCalledWith(expect.objectContaining({ uri }), { overwrite: true });
-  expect(shareAsync).toHaveBeenCalledWith(uri, { mimeType: 'application/pdf' });
+  expect(shareAsync).toHaveBeenNthCalledWith(2, `${Paths.cache.uri}exports/go-club.pdf`, {
+    mimeType: 'application/pdf',
+  });
 });

@@ -201,7 +201,7 @@ describe('remoteMedia', () => {
 
     const uri = await remoteMedia.downloadFile(SOURCE, 'engawa-1.mp4');
 
-    expect(uri).toBe(`${Paths.cache.uri}engawa-1.mp4`);
+    expect(uri).toBe(`${Paths.cache.uri}exports/engawa-1.mp4`);
     expect(downloadSpy.mock.lastCall?.[2]).toEqual({ headers: SOURCE.headers, idempotent: true });
   });
 

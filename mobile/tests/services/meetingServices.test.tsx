@@ -1,7 +1,7 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { viewDocument } from '@react-native-documents/viewer';
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import type { ComponentType } from 'react';
 
 import { AndroidDateTimePicker } from '@/services/meeting/AndroidDateTimePicker';
@@ -18,10 +18,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  File: Object.assign(jest.fn(), { downloadFileAsync: jest.fn() }),
-  Paths: {},
-}));
 
 const INITIAL_DATE = new Date('2027-04-10T14:00');
 const PICKED_DATE = new Date('2027-04-10T15:30');
@@ -102,11 +98,10 @@ describe('Android picker', () => {
 
 describe('openCalendarFile', () => {
   const url = 'https://engawa.invalid/groups/1/meeting.ics';
-  const downloadFile = jest.mocked(File.downloadFileAsync);
+  const downloadFile = jest.spyOn(File, 'downloadFileAsync');
 
   test('downloads with the token over any earlier file, and opens the result', async () => {
-    const uri = 'file:///cache/meeting.ics';
-    downloadFile.mockResolvedValue({ uri } as File);
+    const uri = `${Paths.cache.uri}exports/meeting.ics`;
 
     await openCalendarFile(url, 'token');
 

@@ -37,7 +37,11 @@ export function createFakeServices<Overrides extends Partial<Services>>(
     crashReporter: { reportError: jest.fn() },
     permissions: createFakePermissions(),
     secureStorage: createFakeSecureStorage(),
-    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      deleteExportFiles: jest.fn(),
+    },
     ...createFakeAccountServices(),
     ...createFakeCallServices(),
     ...createFakeInviteServices(),

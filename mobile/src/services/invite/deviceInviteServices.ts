@@ -1,14 +1,19 @@
 import { A4_SIZE } from '@engawa/core/invites/poster';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 
+import { prepareExportFile } from '../exportFiles';
 import { sharing } from '../sharing';
 import type { InviteServices } from './types';
 
-async function createPdf(html: string): Promise<string> {
+const PRINT_FILE_NAME = 'poster.pdf';
+
+async function createPdf(html: string, fileName: string): Promise<string> {
   // Without `textZoom`, Android applies the system's text size to the page.
   const { uri } = await printToFileAsync({ html, ...A4_SIZE, textZoom: 100 });
-  return uri;
+  const destination = prepareExportFile(fileName);
+  await new File(uri).move(destination, { overwrite: true });
+  return destination.uri;
 }
 
 /** iOS rejects when its print dialog is dismissed. */
@@ -19,7 +24,7 @@ function isDismissal(error: unknown): boolean {
 /** Prints a PDF, which the system scales to any paper size. HTML would flow onto a second page. */
 async function printDocument(html: string): Promise<void> {
   try {
-    await printAsync({ uri: await createPdf(html) });
+    await printAsync({ uri: await createPdf(html, PRINT_FILE_NAME) });
   } catch (error) {
     if (!isDismissal(error)) {
       throw error;
@@ -28,9 +33,7 @@ async function printDocument(html: string): Promise<void> {
 }
 
 async function sharePdf(html: string, fileName: string): Promise<void> {
-  const namedFile = new File(Paths.cache, fileName);
-  await new File(await createPdf(html)).move(namedFile, { overwrite: true });
-  await sharing.shareFile({ uri: namedFile.uri, mimeType: 'application/pdf' });
+  await sharing.shareFile({ uri: await createPdf(html, fileName), mimeType: 'application/pdf' });
 }
 
 export const deviceInviteServices: InviteServices = { printing: { printDocument, sharePdf } };

@@ -1,11 +1,13 @@
 import { RequestError } from '@engawa/core/api/errors';
 import { REQUEST_TIMEOUT_MS } from '@engawa/core/api/http';
 import { viewDocument } from '@react-native-documents/viewer';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
+
+import { prepareExportFile } from '../exportFiles';
 
 /** Uses Quick Look or `ACTION_VIEW`, because calendar apps are not targets of the share sheet. */
 export async function openCalendarFile(url: string, token: string): Promise<void> {
-  const file = await File.downloadFileAsync(url, new File(Paths.cache, 'meeting.ics'), {
+  const file = await File.downloadFileAsync(url, prepareExportFile('meeting.ics'), {
     headers: { Authorization: `Bearer ${token}` },
     idempotent: true,
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
