@@ -1,11 +1,13 @@
-import { addGuest, createGroup, type User } from '@engawa/test-support/clients';
+import { addGuest, createGroup, sendMessage, type User } from '@engawa/test-support/clients';
 import { type NetworkProxy, startProxy } from '@engawa/test-support/network';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../support/fakeServices';
-import { openChat } from '../support/navigation';
 import { renderApp } from '../support/renderApp';
+import { renderChat } from '../support/renderChat';
 import { getServer } from '../support/server';
+
+export const QUESTION = 'Can my sister come?';
 
 const proxies: NetworkProxy[] = [];
 
@@ -18,12 +20,10 @@ export async function createClub() {
 }
 
 /** Opens "Go Club" in an app whose network the returned proxy controls. */
-export async function renderChat(user: User) {
+export async function renderChatWithProxy(user: User) {
   const proxy = await startProxy(getServer().url);
   proxies.push(proxy);
-  const { services } = await renderApp(user, createFakeServices({ apiUrl: proxy.url }));
-  await openChat();
-  await screen.findByLabelText('Search');
+  const { services } = await renderChat(user, createFakeServices({ apiUrl: proxy.url }));
 
   return {
     proxy,
@@ -38,4 +38,12 @@ export async function renderChat(user: User) {
       await renderApp(undefined, services);
     },
   };
+}
+
+export async function renderChatWithQuestion() {
+  const { ken, mia } = await createClub();
+  const question = await sendMessage(mia, QUESTION);
+  const controls = await renderChatWithProxy(ken);
+  await screen.findByText(QUESTION);
+  return { ken, mia, question, ...controls };
 }

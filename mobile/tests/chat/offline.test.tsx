@@ -4,9 +4,10 @@ import { executeSql } from '@engawa/test-support/server';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { openChat } from '../support/navigation';
+import { renderChat } from '../support/renderChat';
 import { getServer } from '../support/server';
 import { pressButton, submitMessage, typeMessage } from '../support/userActions';
-import { createClub, renderChat } from './chatSetup';
+import { createClub, renderChatWithProxy } from './chatSetup';
 
 async function expectDeliveredOnce(member: Member, body: string) {
   await waitFor(() => expect(screen.queryAllByText(/^(Waiting|Sending|Not sent)$/).length).toBe(0));
@@ -26,7 +27,7 @@ async function submitRefusedMessage({ groupId, userId }: User & Member, body: st
 
 test('acceptance check 10: a message is queued offline and delivered exactly once', async () => {
   const { ken } = await createClub();
-  const { proxy, disconnectNetwork } = await renderChat(ken);
+  const { proxy, disconnectNetwork } = await renderChatWithProxy(ken);
   await disconnectNetwork();
 
   await submitMessage('hi');
@@ -38,7 +39,7 @@ test('acceptance check 10: a message is queued offline and delivered exactly onc
 
 test('acceptance check 10: the queue survives a restart while offline', async () => {
   const { ken } = await createClub();
-  const { proxy, disconnectNetwork, restartApp } = await renderChat(ken);
+  const { proxy, disconnectNetwork, restartApp } = await renderChatWithProxy(ken);
   await disconnectNetwork();
   await submitMessage('hi');
 
@@ -52,7 +53,7 @@ test('acceptance check 10: the queue survives a restart while offline', async ()
 
 test('acceptance check 10: a lost acknowledgement causes no duplicate', async () => {
   const { ken } = await createClub();
-  const { proxy } = await renderChat(ken);
+  const { proxy } = await renderChatWithProxy(ken);
   proxy.setMode('responses-dropped');
 
   await submitMessage('hi');
@@ -66,7 +67,7 @@ test('acceptance check 10: a lost acknowledgement causes no duplicate', async ()
 test('a cached chat renders before any request returns', async () => {
   const { ken, mia } = await createClub();
   await sendMessage(mia, 'See you Saturday!');
-  const { proxy, restartApp } = await renderChat(ken);
+  const { proxy, restartApp } = await renderChatWithProxy(ken);
   proxy.setMode('responses-dropped');
 
   await restartApp();
@@ -78,7 +79,7 @@ test('a cached chat renders before any request returns', async () => {
 test('a chat with a stale cache opens at the first unread message', async () => {
   const { ken, mia } = await createClub();
   await sendMessage(ken, 'Please post your games');
-  const { restartApp } = await renderChat(ken);
+  const { restartApp } = await renderChatWithProxy(ken);
   await restartApp(() => insertMessages(getServer(), mia, 80));
   await screen.findByText(/Game record 80/);
 
@@ -90,7 +91,7 @@ test('a chat with a stale cache opens at the first unread message', async () => 
 });
 
 test('a draft survives a restart', async () => {
-  const { restartApp } = await renderChat((await createClub()).ken);
+  const { restartApp } = await renderChatWithProxy((await createClub()).ken);
   await typeMessage('Who has the k');
 
   await restartApp();

@@ -2,9 +2,10 @@ import { insertMessages, markChatRead } from '@engawa/test-support/chatHistory';
 import { sendMessage } from '@engawa/test-support/clients';
 import { fireEventAsync, screen, userEvent, within } from '@testing-library/react-native';
 
+import { renderChat } from '../support/renderChat';
 import { getServer } from '../support/server';
 import { pressButton, scrollList, submitMessage } from '../support/userActions';
-import { createClub, renderChat } from './chatSetup';
+import { createClub, renderChatWithProxy } from './chatSetup';
 
 const OLD_MESSAGE = 'practice room B';
 
@@ -15,7 +16,7 @@ async function renderLongChat() {
   await insertMessages(getServer(), mia, 120);
   await sendMessage(ken, 'As I said', { replyToId: original.id });
   await markChatRead(ken);
-  return renderChat(ken);
+  return renderChatWithProxy(ken);
 }
 
 async function typeQuery(query: string) {

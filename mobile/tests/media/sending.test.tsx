@@ -6,6 +6,7 @@ import type { ImagePickerAsset } from 'expo-image-picker';
 
 import { openChat } from '../support/navigation';
 import { renderApp } from '../support/renderApp';
+import { renderChat } from '../support/renderChat';
 import { getServer } from '../support/server';
 import { pressButton, submitMessage } from '../support/userActions';
 
@@ -17,15 +18,9 @@ beforeAll(async () => {
 });
 
 describe('attachments', () => {
-  async function renderChat() {
-    const ken = await createGroup(getServer());
-    const { services } = await renderApp(ken);
-    await openChat();
-    return { ken, services };
-  }
-
   async function renderDraft(assets: ImagePickerAsset[]) {
-    const { ken, services } = await renderChat();
+    const ken = await createGroup(getServer());
+    const { services } = await renderChat(ken);
     services.mediaPicker.pickAttachments.mockResolvedValueOnce(assets);
     await pressButton('Add photos or videos');
     await pressButton('Choose from library');
@@ -66,7 +61,7 @@ describe('attachments', () => {
   });
 
   test('a denied camera shows how to allow it', async () => {
-    const { services } = await renderChat();
+    const { services } = await renderChat(await createGroup(getServer()));
     services.permissions.statuses.camera = 'denied';
 
     await pressButton('Add photos or videos');

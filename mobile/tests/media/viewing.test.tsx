@@ -4,8 +4,7 @@ import { generatePhoto, generatePortraitVideo, sendFiles } from '@engawa/test-su
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { openChat } from '../support/navigation';
-import { renderApp } from '../support/renderApp';
+import { renderChat } from '../support/renderChat';
 import { getServer } from '../support/server';
 import { pressButton } from '../support/userActions';
 
@@ -23,8 +22,7 @@ async function renderChatWithFiles(filePaths: string[]) {
   const ken = await createGroup(getServer());
   const mia = await addGuest(ken);
   const message = await sendFiles(mia, filePaths);
-  const { services } = await renderApp(ken);
-  await openChat();
+  const { services } = await renderChat(ken);
   const deleteMessage = () => sendEvent(mia, 'message:delete', { messageId: message.id });
   return { ken, services, deleteMessage };
 }

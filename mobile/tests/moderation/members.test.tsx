@@ -2,14 +2,9 @@ import { addGuest, addMember, getInvite, sendMessage } from '@engawa/test-suppor
 import { banMember, blockMember } from '@engawa/test-support/moderation';
 import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { renderChat } from '../support/renderChat';
 import { openMessageMenu, pressButton } from '../support/userActions';
-import {
-  createGroupWithGuest,
-  failNextRequest,
-  renderChat,
-  renderMembers,
-  waitForUnmount,
-} from './setup';
+import { createGroupWithGuest, failNextRequest, renderMembers, waitForUnmount } from './setup';
 
 test('a guest who joins appears in the open list with a guest badge', async () => {
   const { creator } = await createGroupWithGuest();

@@ -5,9 +5,10 @@ import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { pressHardwareBack } from '../support/deviceEvents';
 import { renderApp } from '../support/renderApp';
+import { renderChat } from '../support/renderChat';
 import { getServer } from '../support/server';
 import { openMessageMenu, pressButton } from '../support/userActions';
-import { createGroupWithGuest, failNextRequest, renderChat, waitForUnmount } from './setup';
+import { createGroupWithGuest, failNextRequest, waitForUnmount } from './setup';
 
 const SPAM_TEXT = 'Earn $500 a day';
 const DETAIL_TEXT = 'Nobody knows them';

@@ -1,19 +1,13 @@
 import { addGuest, createGroup, type User } from '@engawa/test-support/clients';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openChat } from '../support/navigation';
-import { renderApp } from '../support/renderApp';
+import { renderChat } from '../support/renderChat';
 import { getServer } from '../support/server';
 import { pressButton } from '../support/userActions';
 
 export async function createGroupWithGuest() {
   const creator = await createGroup(getServer());
   return { creator, guest: await addGuest(creator, 'Sam') };
-}
-
-export async function renderChat(user: User) {
-  await renderApp(user);
-  await openChat();
 }
 
 export async function renderMembers(user: User) {
