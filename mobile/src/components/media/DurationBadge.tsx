@@ -8,7 +8,7 @@ export function DurationBadge({ seconds }: { seconds: number | null }) {
     return null;
   }
   return (
-    <View className="absolute bottom-1.5 left-1.5 rounded-badge bg-mediaOverlay px-1.5 py-0.5">
+    <View className="absolute bottom-1.5 left-1.5 rounded-badge bg-mediaOverlay px-1.5">
       <AppText
         variant="labelSmall"
         weight="semibold"

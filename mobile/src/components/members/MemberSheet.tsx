@@ -28,7 +28,7 @@ function MemberSummary({ member }: { member: MemberEntry }) {
           {getProfileName(t, profile)}
         </AppText>
         <AppText variant="bodyMedium" color="textMuted">
-          {captions.filter(Boolean).join(' · ')}
+          {captions.filter(Boolean).join('\n')}
         </AppText>
       </View>
       <MemberBadge isGuest={profile.isGuest} />

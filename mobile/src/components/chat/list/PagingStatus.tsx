@@ -31,7 +31,7 @@ export function PagingStatus({ hasFailed, onRetry }: PagingStatusProps) {
   ) : (
     <View className="absolute top-2 self-center">
       <FadeInView>
-        <View className="rounded-full border border-separatorLine bg-backgroundElevated p-2">
+        <View className="rounded-full border border-controlOutline bg-backgroundElevated p-2">
           <Spinner />
         </View>
       </FadeInView>

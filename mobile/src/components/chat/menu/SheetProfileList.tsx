@@ -22,7 +22,7 @@ function ProfileRow({ profile, children }: { profile: ProfileData; children: Rea
   return (
     <View accessible className="min-h-14 flex-row items-center gap-3 py-2">
       <ProfileAvatar profile={profile} size={40} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <View className="max-w-full flex-row items-center gap-2">
           <AppText variant="titleMedium" numberOfLines={1} className="shrink">
             {getProfileName(t, profile)}

@@ -6,6 +6,7 @@ import { FlatList, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppPressable } from '@/components/ui/AppPressable';
+import { Icon } from '@/components/ui/Icon';
 
 import { RemoteImage } from '../RemoteImage';
 
@@ -49,12 +50,16 @@ export function ViewerThumbnails({ items, selectedIndex, onSelect }: ViewerThumb
           onPress={() => onSelect(index)}
         >
           <View
-            className="h-12 w-12 overflow-hidden rounded-quote bg-translucentControl"
+            className="h-12 w-12 items-center justify-center overflow-hidden rounded-quote bg-translucentControl"
             style={{ opacity: index === selectedIndex ? 1 : 0.6 }}
           >
-            {item.status !== 'unavailable' && <RemoteImage url={item.thumbnailUrl} />}
+            {item.status === 'unavailable' ? (
+              <Icon name="hide-image" size={20} color="textOnFill" />
+            ) : (
+              <RemoteImage url={item.thumbnailUrl} />
+            )}
             {index === selectedIndex && (
-              <View className="flex-1 rounded-quote border-2 border-textOnFill" />
+              <View className="absolute inset-0 rounded-quote border-2 border-textOnFill" />
             )}
           </View>
         </AppPressable>
