@@ -3,13 +3,12 @@ import { useDateFormats } from '@engawa/core/i18n/useDateFormats';
 import { useUpcomingMeeting } from '@engawa/core/meetings/useUpcomingMeeting';
 import { getProfileName } from '@engawa/core/profiles/names';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { InlineAlert } from '@/components/feedback/InlineAlert';
 import { GroupExitSection } from '@/components/groups/GroupExitSection';
 import { GroupLoader } from '@/components/groups/GroupLoader';
 import { GroupSummaryCard } from '@/components/groups/GroupSummaryCard';
-import { Screen } from '@/components/layout/Screen';
+import { CardScreen } from '@/components/layout/CardScreen';
 import { ListItem } from '@/components/lists/ListItem';
 import { ListSection } from '@/components/lists/ListSection';
 import { TopAppBar } from '@/components/navigation/TopAppBar';
@@ -41,56 +40,57 @@ function GroupDetails({ group }: { group: GroupData }) {
   }
 
   return (
-    <Screen isGrouped header={<TopAppBar title={t('groups.details.title')} />}>
-      <ScrollView contentContainerClassName="gap-5 p-4">
-        <GroupSummaryCard group={group} />
-        {group.isReadOnly && (
-          <InlineAlert tone="primary" icon="lock" message={t('errors.group_read_only')} />
+    <CardScreen
+      header={<TopAppBar title={t('groups.details.title')} />}
+      contentClassName="gap-5 p-4"
+    >
+      <GroupSummaryCard group={group} />
+      {group.isReadOnly && (
+        <InlineAlert tone="primary" icon="lock" message={t('errors.group_read_only')} />
+      )}
+      <ListSection>
+        <ListItem icon="group" title={t('members.title')} {...getLinkProps('Members')} />
+        {!group.isReadOnly && (
+          <ListItem icon="qr-code-2" title={t('invites.title')} {...getLinkProps('Invite')} />
         )}
-        <ListSection>
-          <ListItem icon="group" title={t('members.title')} {...getLinkProps('Members')} />
-          {!group.isReadOnly && (
-            <ListItem icon="qr-code-2" title={t('invites.title')} {...getLinkProps('Invite')} />
-          )}
+        <ListItem
+          icon="event"
+          title={t('groups.details.meeting')}
+          value={nextMeeting && formatWeekdayDate(nextMeeting.startsAt)}
+          {...getLinkProps('Meeting')}
+        />
+        <ListItem
+          icon="photo-library"
+          title={t('groups.details.media')}
+          {...getLinkProps('GroupMedia')}
+        />
+      </ListSection>
+      <ListSection title={t('groups.details.ownSection')}>
+        <ListItem
+          icon="account-circle"
+          title={t('groups.profile.edit')}
+          value={getProfileName(t, group.currentProfile)}
+          {...getLinkProps('EditProfile')}
+        />
+        <MuteGroupRow groupId={group.id} />
+      </ListSection>
+      {group.currentProfile.role === 'creator' && (
+        <ListSection title={t('groups.details.creatorSection')}>
+          <ListItem icon="edit" title={t('groups.edit.title')} {...getLinkProps('EditGroup')} />
           <ListItem
-            icon="event"
-            title={t('groups.details.meeting')}
-            value={nextMeeting && formatWeekdayDate(nextMeeting.startsAt)}
-            {...getLinkProps('Meeting')}
+            icon="gavel"
+            title={t('moderation.banned.title')}
+            {...getLinkProps('BannedMembers')}
           />
           <ListItem
-            icon="photo-library"
-            title={t('groups.details.media')}
-            {...getLinkProps('GroupMedia')}
+            icon="swap-horiz"
+            title={t('groups.transfer.title')}
+            {...getLinkProps('TransferCreator')}
           />
         </ListSection>
-        <ListSection title={t('groups.details.ownSection')}>
-          <ListItem
-            icon="account-circle"
-            title={t('groups.profile.edit')}
-            value={getProfileName(t, group.currentProfile)}
-            {...getLinkProps('EditProfile')}
-          />
-          <MuteGroupRow groupId={group.id} />
-        </ListSection>
-        {group.currentProfile.role === 'creator' && (
-          <ListSection title={t('groups.details.creatorSection')}>
-            <ListItem icon="edit" title={t('groups.edit.title')} {...getLinkProps('EditGroup')} />
-            <ListItem
-              icon="gavel"
-              title={t('moderation.banned.title')}
-              {...getLinkProps('BannedMembers')}
-            />
-            <ListItem
-              icon="swap-horiz"
-              title={t('groups.transfer.title')}
-              {...getLinkProps('TransferCreator')}
-            />
-          </ListSection>
-        )}
-        <GroupExitSection group={group} />
-      </ScrollView>
-    </Screen>
+      )}
+      <GroupExitSection group={group} />
+    </CardScreen>
   );
 }
 

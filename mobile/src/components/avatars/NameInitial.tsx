@@ -18,6 +18,7 @@ export function NameInitial({ name, containerSize, color }: NameInitialProps) {
       allowFontScaling={false}
       style={{
         color,
+        textTransform: 'uppercase',
         fontSize: containerSize * FONT_SIZE_RATIO,
         lineHeight: containerSize * LINE_HEIGHT_RATIO,
       }}

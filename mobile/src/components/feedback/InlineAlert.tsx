@@ -41,7 +41,11 @@ export function InlineAlert({
         style={{ backgroundColor: colors[container] }}
       >
         <Icon name={icon ?? (isError ? 'error' : 'info')} size={20} color={foreground} />
-        <View accessible role={isError ? 'alert' : undefined} className="min-w-[55%] flex-1">
+        <View
+          accessible
+          role={isError ? 'alert' : undefined}
+          className={`flex-1 ${action ? 'min-w-[160px]' : ''}`}
+        >
           {title ? (
             <AppText
               variant="bodyMedium"

@@ -11,12 +11,19 @@ export interface StateMessageProps {
   tone?: Tone;
   title: string;
   message?: string;
+  hasIllustration?: boolean;
 }
 
-export function StateMessage({ icon, tone = 'primary', title, message }: StateMessageProps) {
+export function StateMessage({
+  icon,
+  tone = 'primary',
+  title,
+  message,
+  hasIllustration = true,
+}: StateMessageProps) {
   return (
     <View className="w-full items-center gap-1.5">
-      <StateIllustration icon={icon} tone={tone} />
+      {hasIllustration && <StateIllustration icon={icon} tone={tone} />}
       <AppText role="heading" variant="headlineSmall" className="mt-4 max-w-full text-center">
         {title}
       </AppText>

@@ -33,7 +33,7 @@ export function ActiveInvite({ group, invite }: { group: GroupData; invite: Invi
           {t('invites.note')}
         </AppText>
       </ScrollView>
-      <View className="gap-1 px-4 pt-2">
+      <View className="gap-1 px-4 py-2">
         <AppButton
           icon="share"
           label={t('invites.share')}
@@ -42,7 +42,7 @@ export function ActiveInvite({ group, invite }: { group: GroupData; invite: Invi
         {group.currentProfile.role === 'creator' ? (
           <RevokeInviteButton groupId={group.id} />
         ) : (
-          <AppText variant="bodySmall" color="textMuted" className="py-3 text-center">
+          <AppText variant="bodySmall" color="textMuted" className="py-4 text-center">
             {t('invites.memberNote')}
           </AppText>
         )}

@@ -11,16 +11,22 @@ import { FadeInView } from '@/components/ui/FadeInView';
 import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import { Spinner } from '@/components/ui/Spinner';
+import { useIsShortScreen } from '@/hooks/useScreenSize';
 import { useThemeColors } from '@/theme/useThemeColors';
 
-const QR_CODE_SIZE = 231;
-const LOGO_SIZE = 44;
+const QR_CODE_SIZES = { regular: 231, short: 180 };
+const LOGO_SIZE_RATIO = 0.19;
+
+function useQrCodeSize(): number {
+  return useIsShortScreen() ? QR_CODE_SIZES.short : QR_CODE_SIZES.regular;
+}
 
 /** Dark on white in both themes, because some scanners cannot read an inverted code. */
 function InviteCode({ invite }: { invite: InviteData }) {
   const { t } = useTranslation();
   const { qrForeground } = useThemeColors();
   const { formatInviteExpiry } = useDateFormats();
+  const size = useQrCodeSize();
 
   return (
     <FadeInView>
@@ -31,9 +37,9 @@ function InviteCode({ invite }: { invite: InviteData }) {
           aria-label={t('invites.qrCodeLabel')}
           className="max-w-full items-center justify-center p-7"
         >
-          <QRCode value={invite.url} size={QR_CODE_SIZE} ecl="Q" color={qrForeground} />
+          <QRCode value={invite.url} size={size} ecl="Q" color={qrForeground} />
           <View className="absolute rounded-field bg-qrBackground p-1.5">
-            <Logo size={LOGO_SIZE} />
+            <Logo size={Math.round(size * LOGO_SIZE_RATIO)} />
           </View>
         </View>
         <View className="flex-row items-center gap-1.5 px-4 opacity-70">
@@ -48,11 +54,13 @@ function InviteCode({ invite }: { invite: InviteData }) {
 }
 
 function InviteCodeSkeleton({ isLoading }: { isLoading: boolean }) {
+  const size = useQrCodeSize();
+
   return (
     <View className="items-center gap-8 pb-6 pt-7">
       <View
         className="items-center justify-center rounded-card bg-neutralContainer"
-        style={{ width: QR_CODE_SIZE, height: QR_CODE_SIZE }}
+        style={{ width: size, height: size }}
       >
         {isLoading && <Spinner size={28} />}
       </View>

@@ -1,6 +1,6 @@
 import { type Language, LANGUAGES, NATIVE_LANGUAGE_NAMES } from '@engawa/core/i18n/languages';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SectionHeader } from '@/components/lists/SectionHeader';
 import { AppPressable, getHitSlop } from '@/components/ui/AppPressable';
@@ -9,7 +9,7 @@ import { SelectionScaleView } from '@/components/ui/SelectionScaleView';
 import { playHaptic } from '@/utils/haptics';
 
 const OPTION_HEIGHT = 40;
-const OPTION_STYLE = { flexGrow: 1, minWidth: '30%' } as const;
+const OPTION_WIDTH = 88;
 
 interface PosterLanguagePickerProps {
   selectedLanguage: Language;
@@ -18,6 +18,13 @@ interface PosterLanguagePickerProps {
 
 export function PosterLanguagePicker({ selectedLanguage, onSelect }: PosterLanguagePickerProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  // Three equal columns, or fewer with large text.
+  const optionStyle = {
+    flexGrow: 1,
+    flexBasis: OPTION_WIDTH * fontScale,
+    minWidth: '30%',
+  } as const;
 
   function selectLanguage(language: Language) {
     playHaptic('selection');
@@ -31,7 +38,7 @@ export function PosterLanguagePicker({ selectedLanguage, onSelect }: PosterLangu
       : 'border-separatorLine bg-backgroundElevated';
 
     return (
-      <SelectionScaleView key={language} isSelected={isSelected} style={OPTION_STYLE}>
+      <SelectionScaleView key={language} isSelected={isSelected} style={optionStyle}>
         <AppPressable
           role="radio"
           aria-checked={isSelected}

@@ -10,6 +10,11 @@ import { useLinkOpener } from '@/hooks/useLinkOpener';
 
 import { DateTile } from './DateTile';
 
+/** Puts a no-break space after each time, so that "PM" never starts a line. */
+function preventBreakAfterTime(schedule: string): string {
+  return schedule.replace(/(\d:\d\d) /g, '$1\u00A0');
+}
+
 function DetailRow({ icon, content }: { icon: IconName; content: string | null }) {
   const openLink = useLinkOpener();
 
@@ -54,7 +59,10 @@ export function MeetingDetails({ meeting, isPast }: { meeting: MeetingData; isPa
           </AppText>
         </View>
       </View>
-      <DetailRow icon="schedule" content={formats.formatMeetingSchedule(meeting)} />
+      <DetailRow
+        icon="schedule"
+        content={preventBreakAfterTime(formats.formatMeetingSchedule(meeting))}
+      />
       <DetailRow icon="public" content={formats.formatMeetingTimeZone(meeting)} />
       <DetailRow icon="place" content={meeting.place} />
       <DetailRow icon="notes" content={meeting.note} />

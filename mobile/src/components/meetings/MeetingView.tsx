@@ -1,10 +1,9 @@
 import type { GroupData, MeetingData } from '@engawa/core/api/generated';
 import { useRsvp } from '@engawa/core/meetings/useRsvp';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
-import { Screen } from '@/components/layout/Screen';
+import { CardScreen } from '@/components/layout/CardScreen';
 import { Card } from '@/components/lists/Card';
 import { TopAppBar } from '@/components/navigation/TopAppBar';
 import { AppButton } from '@/components/ui/AppButton';
@@ -25,7 +24,6 @@ interface MeetingViewProps {
 
 export function MeetingView({ group, meeting, onEdit }: MeetingViewProps) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const rsvp = useRsvp(group, meeting);
   const { hasStarted } = rsvp;
 
@@ -42,32 +40,28 @@ export function MeetingView({ group, meeting, onEdit }: MeetingViewProps) {
   );
 
   return (
-    <Screen
-      isGrouped
-      hasBottomInset={false}
+    <CardScreen
       header={<TopAppBar title={title} actions={editButton} />}
+      contentClassName="gap-3 p-4"
     >
-      <ScrollView contentContainerClassName="gap-3 px-4 pb-1 pt-4">
-        <Card dividerInset={0}>
-          <MeetingDetails meeting={meeting} isPast={hasStarted} />
-          <View className="gap-2.5 px-4 pb-4 pt-3.5">
-            {hasStarted ? (
-              <AppText variant="labelMedium" weight="regular" color="textMuted">
-                {t('meetings.closed')}
-              </AppText>
-            ) : (
-              <AppText variant="labelMedium">{t('meetings.question')}</AppText>
-            )}
-            <RsvpSelector rsvp={rsvp} />
-          </View>
-          {!hasStarted && <AddToCalendarButton groupId={group.id} />}
-        </Card>
-        {onEdit && hasStarted && (
-          <AppButton icon="event-repeat" label={t('meetings.planNext')} onPress={onEdit} />
-        )}
-        <AttendanceCard attendance={rsvp.attendance} />
-        <View style={{ height: insets.bottom }} />
-      </ScrollView>
-    </Screen>
+      <Card dividerInset={0}>
+        <MeetingDetails meeting={meeting} isPast={hasStarted} />
+        <View className="gap-2.5 px-4 pb-4 pt-3.5">
+          {hasStarted ? (
+            <AppText variant="labelMedium" weight="regular" color="textMuted">
+              {t('meetings.closed')}
+            </AppText>
+          ) : (
+            <AppText variant="labelMedium">{t('meetings.question')}</AppText>
+          )}
+          <RsvpSelector rsvp={rsvp} />
+        </View>
+        {!hasStarted && <AddToCalendarButton groupId={group.id} />}
+      </Card>
+      {onEdit && hasStarted && (
+        <AppButton icon="event-repeat" label={t('meetings.planNext')} onPress={onEdit} />
+      )}
+      <AttendanceCard attendance={rsvp.attendance} />
+    </CardScreen>
   );
 }

@@ -9,12 +9,12 @@ import { AppText } from '@/components/ui/AppText';
 import { FadeInView } from '@/components/ui/FadeInView';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePresence } from '@/hooks/usePresence';
+import { useWideMargin } from '@/hooks/useScreenSize';
 import { playHaptic } from '@/utils/haptics';
 
 import { Overlay } from './Overlay';
 
 const MAX_HEIGHT_RATIO = 0.8;
-const WRAPPER_STYLE = { paddingHorizontal: 32 };
 const CONTAINER_STYLE = {
   width: '100%',
   maxWidth: 420,
@@ -105,6 +105,7 @@ function DialogContent({
 
 export function AlertDialog(props: AlertDialogProps) {
   const { t } = useTranslation();
+  const paddingHorizontal = useWideMargin();
   const openProps = usePresence(props);
   if (!openProps) {
     return null;
@@ -122,7 +123,7 @@ export function AlertDialog(props: AlertDialogProps) {
         <Modal
           visible={props.isOpen}
           overlayAccessibilityLabel={t('common.close')}
-          style={WRAPPER_STYLE}
+          style={{ paddingHorizontal }}
           contentContainerStyle={CONTAINER_STYLE}
           onDismiss={dismissDialog}
         >

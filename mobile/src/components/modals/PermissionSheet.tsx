@@ -5,6 +5,7 @@ import { StateMessage } from '@/components/feedback/StateMessage';
 import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
+import { useIsShortScreen } from '@/hooks/useScreenSize';
 import { useServices } from '@/services/ServicesContext';
 import type { PermissionKind } from '@/services/types';
 
@@ -28,6 +29,7 @@ export interface PermissionSheetProps {
 export function PermissionSheet({ kind, isOpen, onClose }: PermissionSheetProps) {
   const { t } = useTranslation();
   const { permissions } = useServices();
+  const isShortScreen = useIsShortScreen();
   const stepKeys = [
     'permissions.openSettingsStep',
     `permissions.${kind}.allowStep`,
@@ -37,6 +39,7 @@ export function PermissionSheet({ kind, isOpen, onClose }: PermissionSheetProps)
   return (
     <ModalSheet isOpen={isOpen} onClose={onClose}>
       <StateMessage
+        hasIllustration={!isShortScreen}
         icon={ICONS[kind]}
         title={t(`permissions.${kind}.title`)}
         message={t(`permissions.${kind}.description`)}
