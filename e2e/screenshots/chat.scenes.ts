@@ -13,7 +13,7 @@ import {
   sendMessage,
 } from '@engawa/test-support/clients';
 import { makeGroupReadOnly } from '@engawa/test-support/groups';
-import { blockMember, removeMember } from '@engawa/test-support/moderation';
+import { banMember, blockMember, removeMember } from '@engawa/test-support/moderation';
 import { startProxy } from '@engawa/test-support/network';
 import { type ServerInfo } from '@engawa/test-support/server';
 import type { Page, Route } from '@playwright/test';
@@ -205,4 +205,16 @@ scene('older messages and removal', async ({ server, openApp, t, capture }) => {
   await removeMember(ken, haruka);
   await app.getByText(t('common.membershipEnd.removed.title')).waitFor();
   await capture(app, 'chat-removed');
+});
+
+scene('ban from an open chat', async ({ server, openApp, t, capture }) => {
+  const ken = await createGroup(server);
+  const haruka = await addMember(ken);
+  const app = await openApp(haruka.email);
+  await openChat(app);
+  await app.getByRole('textbox').waitFor();
+
+  await banMember(ken, haruka);
+  await app.getByText(t('common.membershipEnd.banned.title')).waitFor();
+  await capture(app, 'chat-banned');
 });

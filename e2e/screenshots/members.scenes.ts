@@ -37,7 +37,7 @@ scene('members and their sheets', async ({ openApp, server, t, capture }) => {
     await getButton(app, t('common.close')).click();
   }
 
-  await app.getByRole('textbox', { name: t('members.filter.label') }).fill('Zoe');
+  await app.getByRole('searchbox', { name: t('members.filter.label') }).fill('Zoe');
   await app.getByText(t('members.filter.noMatches')).waitFor();
   await capture(app, 'members-no-matches');
 });

@@ -14,6 +14,11 @@ const MAX_FRAME_COUNT = 45;
 async function waitForRender(page: Page): Promise<void> {
   await page.evaluate(
     async ({ stableFrameCount, maxFrameCount }) => {
+      const images = [...document.images].filter((image) => image.loading !== 'lazy');
+      await Promise.race([
+        Promise.allSettled(images.map((image) => image.decode())),
+        new Promise((resolve) => setTimeout(resolve, 2000)),
+      ]);
       let frameIndex = 0;
       let changedFrameIndex = 0;
       const observer = new MutationObserver(() => (changedFrameIndex = frameIndex));
@@ -29,11 +34,25 @@ async function waitForRender(page: Page): Promise<void> {
   );
 }
 
+/** Chromium scrolls `overflow: hidden` elements to reveal a target, which displaces a sheet. */
+async function resetHiddenOverflow(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    for (const element of document.querySelectorAll('div')) {
+      if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') {
+        element.scrollTop = 0;
+      }
+    }
+  });
+}
+
 /** The loops end on the light theme at the initial size, in which the scene continues. */
 async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
   const isDesktop = page.viewportSize()?.width === DESKTOP_VIEWPORT.width;
   for (const viewport of isDesktop ? [DESKTOP_VIEWPORT] : [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
     await page.setViewportSize(viewport);
+    // Chromium drops the color scheme's `change` event if a render reads the media query first.
+    await waitForRender(page);
+    await resetHiddenOverflow(page);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await waitForRender(page);

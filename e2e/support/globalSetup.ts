@@ -19,6 +19,9 @@ export default async function setUpEnvironment() {
   const env = {
     WEB_DIRECTORY: webDirectory,
     SIGN_IN_REDIRECT_URIS: JSON.stringify(['engawa://sign-in', previewUrl]),
+    // Every test comes from the same IP address.
+    GUEST_JOIN_RATE: '10000/minute',
+    SIGN_IN_RATE: '10000/minute',
   };
   const server = await startServer({ hasJobs: true, env });
   writeEnvironment({ server, previewUrl });
