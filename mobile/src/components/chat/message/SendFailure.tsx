@@ -25,7 +25,7 @@ export function SendFailure({ clientId, error, onDiscard }: SendFailureProps) {
   useAnnouncement(t('chat.outbox.notSent'));
 
   return (
-    <View className="items-end pb-1.5 pl-10">
+    <View className="items-end pb-1.5">
       <View className="flex-row flex-wrap items-center justify-end gap-x-3">
         <AppText variant="labelMedium" color="errorForeground">
           {t('chat.outbox.notSent')}
