@@ -21,8 +21,14 @@
     word-break: keep-all;
   }
 
-  :is(h1, h2, .text-center):lang(ja) {
+  :is(h1, h2, h3, p, legend, .text-center):lang(ja) {
+    line-break: strict;
     word-break: auto-phrase;
+  }
+
+  /* Messages fill their lines, as they do in the message field. */
+  .message-content bdi:lang(ja) {
+    word-break: normal;
   }
 
   :focus-visible {

@@ -62,7 +62,7 @@ export function useSingleFieldForm({
       error: isValidationShown ? validationText : fieldErrorText,
       onChange: changeValue,
     },
-    fieldErrorCode: fieldError?.code,
+    fieldError,
     formError: fieldError ? undefined : submitError,
     isSubmitting,
     submitForm,

@@ -37,7 +37,12 @@ export function ChatSkeleton({ error, onRetry }: ChatSkeletonProps) {
       <div className="absolute start-4 top-4">
         <Logo />
       </div>
-      <div className="hidden w-[340px] border-e bg-backgroundGrouped tablet:block" />
+      <div aria-hidden className="hidden w-[340px] border-e bg-backgroundGrouped tablet:block">
+        <Skeleton isPaused={Boolean(error)} className="flex flex-col gap-4 px-4 pt-16">
+          <SkeletonBlock className="h-24 rounded-card" />
+          <SkeletonBlock className="h-40 rounded-card" />
+        </Skeleton>
+      </div>
       <div className="min-w-0 flex-1">
         <div className="h-14 border-b bg-backgroundBar tablet:h-16" />
         {error && (
@@ -50,7 +55,9 @@ export function ChatSkeleton({ error, onRetry }: ChatSkeletonProps) {
         )}
         <MessageListSkeleton isPaused={Boolean(error)} />
       </div>
-      <div className="hidden w-[264px] border-s desktop:block" />
+      <div className="hidden w-[264px] border-s desktop:block">
+        <div className="h-16 border-b bg-backgroundBar" />
+      </div>
     </main>
   );
 }

@@ -3,6 +3,7 @@ import { useProfileForm } from '@engawa/core/profiles/useProfileForm';
 import { getFieldRules } from '@engawa/core/text/fields';
 import { useTranslation } from 'react-i18next';
 
+import { NameTakenMessage } from '@/components/join/NameTakenMessage';
 import { AvatarPicker } from '@/components/media/AvatarPicker';
 import { Button } from '@/components/ui/Button';
 import { ErrorAlert } from '@/components/ui/ErrorAlert';
@@ -25,6 +26,8 @@ export function ProfileDialog({
       showSnackbar({ message: t('groups.profile.saved') });
     },
   });
+  const fieldError = form.formState.errors.displayName;
+  const isNameTaken = fieldError?.type === 'display_name_taken';
 
   return (
     <Modal
@@ -45,7 +48,7 @@ export function ProfileDialog({
         <TextField
           label={t('groups.profile.name')}
           counter={{ fieldName: 'displayName', value: displayName }}
-          error={form.formState.errors.displayName?.message}
+          error={isNameTaken ? <NameTakenMessage name={displayName.trim()} /> : fieldError?.message}
           autoComplete="nickname"
           enterKeyHint="done"
           {...form.register('displayName', getFieldRules(t, 'displayName'))}

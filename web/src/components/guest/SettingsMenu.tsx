@@ -7,10 +7,10 @@ import {
   MdDeleteOutline,
   MdDevices,
   MdForum,
+  MdLanguage,
   MdLogout,
   MdQrCode2,
   MdShield,
-  MdTranslate,
 } from 'react-icons/md';
 
 import { ProfileAvatar } from '@/components/avatars/ProfileAvatar';
@@ -72,11 +72,11 @@ export function SettingsMenu({ profile, onSelect }: SettingsMenuProps) {
       </CardSection>
       <CardSection title={t('settings.sections.general')}>
         <ListItem
-          icon={MdTranslate}
+          icon={MdLanguage}
           title={t('common.language')}
           trailing={
             <div className="-my-1 shrink-0">
-              <LanguageSwitcher />
+              <LanguageSwitcher hasIcon={false} />
             </div>
           }
         />

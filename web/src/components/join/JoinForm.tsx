@@ -7,6 +7,8 @@ import { TextField } from '@/components/ui/TextField';
 import { preloadChat, useJoinForm } from '@/hooks/useJoinForm';
 import type { InviteRefusal } from '@/services/inviteState';
 
+import { NameTakenMessage } from './NameTakenMessage';
+
 function ProfileRecoveryHint() {
   const { t } = useTranslation();
   return (
@@ -31,6 +33,9 @@ interface JoinFormProps {
 export function JoinForm({ inviteToken, onRefusal }: JoinFormProps) {
   const { t } = useTranslation();
   const form = useJoinForm(inviteToken, onRefusal);
+  const { fieldError, fieldProps } = form;
+  const takenName =
+    fieldError?.code === 'display_name_taken' ? String(fieldError.params.displayName) : undefined;
   return (
     <form
       noValidate
@@ -40,14 +45,15 @@ export function JoinForm({ inviteToken, onRefusal }: JoinFormProps) {
     >
       <TextField
         label={t('join.form.label')}
-        counter={{ fieldName: 'displayName', value: form.fieldProps.value }}
+        counter={{ fieldName: 'displayName', value: fieldProps.value }}
         autoComplete="nickname"
         enterKeyHint="go"
-        {...form.fieldProps}
+        {...fieldProps}
+        error={takenName ? <NameTakenMessage name={takenName} /> : fieldProps.error}
       />
       {form.formError && <ErrorAlert title={t('join.form.failed')} error={form.formError} />}
       <Button type="submit" label={t('join.form.submit')} isPending={form.isSubmitting} />
-      {form.fieldErrorCode === 'display_name_taken' ? (
+      {takenName ? (
         <ProfileRecoveryHint />
       ) : (
         <p className="-mt-1 text-balance text-center text-bodyMedium text-textMuted">

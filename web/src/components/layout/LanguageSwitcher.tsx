@@ -6,7 +6,7 @@ import { MdExpandMore, MdLanguage } from 'react-icons/md';
 import { useSelectLanguage } from '@/hooks/useSelectLanguage';
 
 /** A transparent native `select` over a label, so that it is as wide as the current language. */
-export function LanguageSwitcher() {
+export function LanguageSwitcher({ hasIcon = true }: { hasIcon?: boolean }) {
   const { t } = useTranslation();
   const currentLanguage = useLanguage();
   const selectLanguage = useSelectLanguage();
@@ -15,7 +15,7 @@ export function LanguageSwitcher() {
       translate="no"
       className="relative -me-2 flex min-h-11 items-center gap-1 rounded-field px-2 text-labelMedium text-textMuted outline-2 outline-primaryForeground hover:text-textPrimary has-[:focus-visible]:outline"
     >
-      <MdLanguage aria-hidden size={18} />
+      {hasIcon && <MdLanguage aria-hidden size={18} />}
       <span aria-hidden>{NATIVE_LANGUAGE_NAMES[currentLanguage]}</span>
       <MdExpandMore aria-hidden size={18} />
       <select

@@ -55,7 +55,8 @@ export function AttachmentTile({
           <span
             className={clsx(
               'relative rounded-full bg-mediaOverlay text-textOnFill',
-              isSmall ? 'p-1' : 'p-1.5',
+              // In the narrowest cells a centred symbol would overlap the duration.
+              isSmall ? 'p-1 max-[359px]:mb-5 max-[359px]:p-0' : 'p-1.5',
             )}
           >
             <MdPlayArrow aria-hidden size={isSmall ? 24 : 32} />

@@ -19,7 +19,7 @@ function RsvpButton({ answer, rsvp }: { answer: RsvpAnswer; rsvp: RsvpState }) {
       disabled={!rsvp.canAnswer}
       className={clsx(
         'pressable touch-target flex min-h-10 min-w-fit flex-1 items-center justify-center gap-1 rounded-full',
-        'border border-transparent px-1.5 text-bodyMedium font-semibold enabled:hover:brightness-95 disabled:opacity-60',
+        'border border-transparent px-1.5 text-bodyMedium font-semibold enabled:hover:brightness-95',
         isPressed
           ? [
               'text-textOnFill',
@@ -27,7 +27,7 @@ function RsvpButton({ answer, rsvp }: { answer: RsvpAnswer; rsvp: RsvpState }) {
                 ? 'bg-positiveFill'
                 : 'bg-inverseContainer dark:border-controlOutline',
             ]
-          : 'bg-neutralContainer',
+          : 'bg-neutralContainer disabled:text-textMuted',
       )}
       onClick={isPressed ? undefined : () => rsvp.setAnswer(answer)}
     >

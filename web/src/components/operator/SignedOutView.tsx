@@ -1,6 +1,6 @@
 import type { AppError } from '@engawa/core/api/errors';
 import { useTranslation } from 'react-i18next';
-import { MdInbox, MdMailOutline } from 'react-icons/md';
+import { MdInbox } from 'react-icons/md';
 
 import { NoticePage } from '@/components/layout/NoticePage';
 import { Button } from '@/components/ui/Button';
@@ -21,12 +21,7 @@ export function SignedOutView({ error, isPending, onSignIn }: SignedOutViewProps
       description={t('operator.signIn.description')}
     >
       {error && <ErrorAlert error={error} className="mb-2" />}
-      <Button
-        icon={MdMailOutline}
-        label={t('operator.signIn.action')}
-        isPending={isPending}
-        onClick={onSignIn}
-      />
+      <Button label={t('operator.signIn.action')} isPending={isPending} onClick={onSignIn} />
     </NoticePage>
   );
 }

@@ -41,7 +41,7 @@ export function CodeStep({ email, onSubmit, onResend, onEditEmail }: CodeStepPro
   }
 
   const components = {
-    email: <UserText className="font-semibold text-textPrimary">{email}</UserText>,
+    email: <UserText className="inline-block font-semibold text-textPrimary">{email}</UserText>,
     action: <button type="button" className="text-link touch-target" onClick={onEditEmail} />,
   };
   return (

@@ -4,7 +4,7 @@ export function SignInHeading({ title, description }: { title: string; descripti
   return (
     <>
       <h1 className="mt-5 text-headlineLarge tracking-tight">{title}</h1>
-      <p className="mb-6 mt-2 text-textMuted">{description}</p>
+      <p className="mb-6 mt-2 text-pretty text-textMuted">{description}</p>
     </>
   );
 }

@@ -41,7 +41,7 @@ export function AlertDialog({
       aria-describedby={messageId}
       isDismissible={!isPending}
       onClose={onClose}
-      className="w-[calc(100%-64px)] max-w-[360px] rounded-sheet bg-backgroundElevated [--dialog-distance:var(--rise-distance)]"
+      className="w-[calc(100%-64px)] min-w-[min(288px,100%)] max-w-[360px] rounded-sheet bg-backgroundElevated [--dialog-distance:var(--rise-distance)]"
     >
       <div className="flex flex-col gap-2 p-6">
         <h2 id={titleId} className="text-headlineSmall tracking-tight">

@@ -55,7 +55,7 @@ export function Dialog({
       // eslint-disable-next-line react/no-unknown-property -- The rule predates the attribute.
       closedby={isDismissible ? undefined : 'none'}
       className={clsx(
-        'dialog-transition text-start text-bodyLarge text-textPrimary backdrop:bg-scrim',
+        'dialog-transition text-pretty text-start text-bodyLarge text-textPrimary backdrop:bg-scrim',
         className,
       )}
       onPointerDown={(event) => {

@@ -31,7 +31,7 @@ export function InlineAlert({
     <div
       role={tone === 'error' ? 'alert' : 'note'}
       className={clsx(
-        'flex animate-fade flex-wrap items-center justify-end gap-2.5 rounded-field px-3.5 py-3 text-start text-bodyMedium',
+        'flex animate-fade flex-wrap items-center justify-end gap-2.5 rounded-field px-3.5 py-3 text-pretty text-start text-bodyMedium',
         TONE_CLASSES[tone],
         className,
       )}

@@ -9,7 +9,7 @@ export function OfflineBanner({ isVisible }: { isVisible: boolean }) {
       {isVisible && (
         <div className="flex min-h-9 animate-fade items-center justify-center gap-2 bg-inverseContainer px-4 py-1 text-labelMedium text-textOnFill">
           <MdCloudOff aria-hidden size={16} />
-          <span>{t('common.offline')}</span>
+          <span className="text-pretty">{t('common.offline')}</span>
         </div>
       )}
     </div>

@@ -56,7 +56,7 @@ function Snackbar({ snackbar }: { snackbar: SnackbarOptions }) {
   return (
     <div className="flex min-h-12 animate-rise items-center gap-2.5 rounded-field bg-inverseContainer px-4 py-2 text-bodyMedium text-textOnFill shadow-lg">
       <Icon aria-hidden size={20} />
-      <span className="grow">{message}</span>
+      <span className="grow text-pretty">{message}</span>
       {action && (
         <button
           type="button"

@@ -111,7 +111,7 @@ export function TextField({
         {Icon && <Icon aria-hidden size={22} className="left-3.5 text-textMuted" />}
         {error && <MdError aria-hidden size={22} className="right-3.5 text-errorForeground" />}
       </div>
-      <div id={messageId} className="text-bodyMedium">
+      <div id={messageId} className="text-pretty text-bodyMedium">
         {error && (
           <p role="alert" className="mt-1.5 animate-fade text-errorForeground">
             {error}

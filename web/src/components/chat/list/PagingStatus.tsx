@@ -32,7 +32,11 @@ export function PagingStatus({ paging: { request, error }, onRetry }: PagingStat
         <div
           role="progressbar"
           aria-label={t('common.loading')}
-          className="animate-delayed-fade rounded-full border bg-backgroundElevated p-2 text-primaryForeground shadow-md"
+          className={clsx(
+            'animate-delayed-fade rounded-full border bg-backgroundElevated p-2 text-primaryForeground shadow-md',
+            // The first date separator occupies the top centre.
+            request !== 'newer' && 'ms-auto',
+          )}
         >
           <Spinner />
         </div>
