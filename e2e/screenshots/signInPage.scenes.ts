@@ -1,4 +1,4 @@
-import { readSignInCode } from '@engawa/test-support/server';
+import { executeSql, readSignInCode } from '@engawa/test-support/server';
 
 import { submitField } from '../support/forms';
 import { getIncorrectCode, openSignInPage } from '../support/signIn';
@@ -47,4 +47,21 @@ scene('code step', async ({ page, server, language, t, capture }) => {
   await page.getByRole('heading', { name: t('signIn.complete.title') }).waitFor();
   await page.getByText(t('signIn.code.resent')).waitFor({ state: 'hidden' });
   await capture(page, 'web-sign-in-complete');
+});
+
+scene('expired code', async ({ page, server, language, t, capture }) => {
+  const email = `mia.${language.toLowerCase()}@example.com`;
+  await openSignInPage(page);
+  await submitField(page, email);
+  await page.getByRole('heading', { name: t('signIn.code.title') }).waitFor();
+  const code = await readSignInCode(server, email);
+  const codeChallenge = new URL(page.url()).searchParams.get('code_challenge');
+  await executeSql(
+    server,
+    `UPDATE sign_in_codes SET expires_at = now() - interval '1 minute' WHERE code_challenge = '${codeChallenge}'`,
+  );
+
+  await submitField(page, code);
+  await page.getByText(t('errors.sign_in_code_expired')).waitFor();
+  await capture(page, 'web-sign-in-code-expired');
 });

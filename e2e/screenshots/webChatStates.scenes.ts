@@ -7,9 +7,11 @@ import {
   sendEvent,
   sendMessage,
 } from '@engawa/test-support/clients';
+import { makeGroupReadOnly } from '@engawa/test-support/groups';
 import { banMember, blockMember, removeMember } from '@engawa/test-support/moderation';
 import { executeSql } from '@engawa/test-support/server';
 
+import { restoreCreator } from '../support/groupStates';
 import { getBrowserGuest, joinAsGuest } from '../support/guests';
 import { suspendRequests } from '../support/pendingRequests';
 import {
@@ -17,7 +19,6 @@ import {
   getMessage,
   getMessageList,
   joinChat,
-  makeGroupReadOnly,
   sendChatMessage,
 } from '../support/webChat';
 import { scene } from './scene';
@@ -33,6 +34,7 @@ for (const [device, options] of Object.entries(WEB_DEVICES)) {
       addMember(ken, 'Noor'),
     ]);
     await joinChat(page, ken);
+    if (device === 'desktop') await page.getByRole('button', { name: 'Noor' }).waitFor();
     await capture(page, 'web-chat-empty');
 
     await sendMessage(noor, 'The front desk is closed on Saturday. Who has the key?');
@@ -44,10 +46,10 @@ for (const [device, options] of Object.entries(WEB_DEVICES)) {
     await blockMember(await getBrowserGuest(page, ken), sam);
     await page.getByText(t('chat.message.blocked', { count: 1 })).hover();
     await page.route(/\/groups\b/, (route) => route.abort());
-    const restoreGroup = await makeGroupReadOnly(server, ken);
+    await makeGroupReadOnly(server, ken.groupId);
     await sendChatMessage(page, 'I have it. I’ll open up at 1:45.');
     await page.getByRole('alert').waitFor();
-    await restoreGroup();
+    await restoreCreator(server, ken);
     await page.context().setOffline(true);
     await page.getByText(t('common.offline')).waitFor();
     await sendChatMessage(page, 'On the subway, the signal keeps dropping');

@@ -1,3 +1,4 @@
+import { getLegalLanguage } from '@engawa/core/i18n/languages';
 import { createGroup, sendMessage } from '@engawa/test-support/clients';
 
 import { joinAsGuest } from '../support/guests';
@@ -33,4 +34,11 @@ scene('render error', async ({ page, capture }) => {
   await page.goto('/');
   await page.getByRole('heading').waitFor();
   await capture(page, 'web-render-error');
+});
+
+scene('legal pages', async ({ page, language, capture }) => {
+  for (const documentName of ['terms', 'privacy', 'support']) {
+    await page.goto(`/legal/${documentName}/${getLegalLanguage(language)}`);
+    await capture(page, `web-legal-${documentName}`);
+  }
 });

@@ -1,4 +1,4 @@
-import { callApi, type Member } from '@engawa/test-support/clients';
+import { callApi, type Member, type User } from '@engawa/test-support/clients';
 import { executeSql, type ServerInfo } from '@engawa/test-support/server';
 
 const MAX_GROUP_MEMBERS = 2000;
@@ -25,5 +25,13 @@ export async function banGuests(server: ServerInfo, groupId: string): Promise<vo
   await executeSql(
     server,
     `UPDATE profiles SET status = 'banned' WHERE group_id = '${groupId}' AND guest_id IS NOT NULL`,
+  );
+}
+
+/** Undoes `makeGroupReadOnly`. */
+export async function restoreCreator(server: ServerInfo, creator: User & Member): Promise<void> {
+  await executeSql(
+    server,
+    `UPDATE groups SET creator_user_id = '${creator.userId}' WHERE id = '${creator.groupId}'`,
   );
 }

@@ -1,6 +1,5 @@
 // Steps in the web client's chat. They work in every language.
-import type { Member, User } from '@engawa/test-support/clients';
-import { executeSql, type ServerInfo } from '@engawa/test-support/server';
+import type { Member } from '@engawa/test-support/clients';
 import type { Locator, Page } from '@playwright/test';
 
 import { joinAsGuest } from './guests';
@@ -44,10 +43,11 @@ export function getMessageList(page: Page): Locator {
   return page.getByRole('region').filter({ has: page.getByRole('article') });
 }
 
-/** Playwright keeps every page visible, so the state is overridden. */
+/** Playwright keeps every page visible and focused, so both are overridden. */
 export async function setTabVisibility(page: Page, state: DocumentVisibilityState): Promise<void> {
   await page.evaluate((value) => {
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.hasFocus = () => value === 'visible';
     document.dispatchEvent(new Event('visibilitychange'));
   }, state);
 }
@@ -79,15 +79,4 @@ export async function exhaustStorage(page: Page): Promise<void> {
       throw new DOMException('the storage quota is exceeded', 'QuotaExceededError');
     };
   });
-}
-
-/** Makes the server refuse writes without telling its clients. Returns the function that undoes it. */
-export async function makeGroupReadOnly(server: ServerInfo, creator: User & Member) {
-  const setCreator = (value: string) =>
-    executeSql(
-      server,
-      `UPDATE groups SET creator_user_id = ${value} WHERE id = '${creator.groupId}'`,
-    );
-  await setCreator('NULL');
-  return () => setCreator(`'${creator.userId}'`);
 }

@@ -33,6 +33,7 @@ test('a guest changes their name after a taken one is refused', async ({ page, t
   await field.fill('ken');
   await field.press('Enter');
   await expect(field).toHaveAttribute('aria-invalid', 'true');
+  await expect(page.getByRole('alert').locator('[translate=no]')).toHaveText('ken');
   await expectNoAxeViolations(page);
 
   await field.fill('Mia K.');
@@ -65,6 +66,9 @@ test('Escape returns from the privacy statement to its row', async ({ page, t })
 
 test('unlinking another browser ends its chat', async ({ page, openBrowser, t }) => {
   const sharedPage = await openBrowser();
+  // Only a connected socket receives the transfer's event.
+  await sendChatMessage(page, 'Hello');
+  await getMessage(page, 'Hello').locator('time').waitFor();
   await Promise.all([
     page.getByText(t('transfers.outcome.used.title')).waitFor(),
     linkBrowser(sharedPage, t, await getBrowserGuest(page, creator)),
@@ -114,6 +118,7 @@ for (const role of ['member', 'banned guest']) {
     const observerPage = await openBrowser();
     await sendChatMessage(page, 'Goodbye');
     await joinChat(observerPage, creator, 'Lucía');
+    await getMessage(observerPage, 'Goodbye').waitFor();
     if (role === 'member') await openSettings(page, t);
     else await banMember(creator, await getBrowserGuest(page, creator));
 

@@ -104,6 +104,7 @@ test('a used link is refused', async ({ page, server, t }) => {
   await page.goto(url);
 
   await expect(page.getByText(t('errors.transfer_used'))).toBeVisible();
+  await expectNoAxeViolations(page);
 });
 
 test('a link that expires before its confirmation is refused', async ({ page, server, t }) => {

@@ -89,6 +89,7 @@ test('the stored device key alone identifies a returning guest', async ({ page, 
   await openInvite(page, creator);
 
   await expect(page.getByText('Mia', { exact: true })).toBeVisible();
+  await expectNoAxeViolations(page);
 });
 
 test('the cookie alone identifies a returning guest', async ({ page, server }) => {
@@ -126,7 +127,10 @@ for (const isSecureContext of [true, false]) {
     openBrowser,
     server,
   }) => {
-    const page = await openBrowser({ userAgent: 'Mozilla/5.0 (iPhone) Safari Line/14.9.0' });
+    const page = await openBrowser({
+      userAgent: 'Mozilla/5.0 (iPhone) Safari Line/14.9.0',
+      permissions: ['clipboard-write'],
+    });
     await page.addInitScript(
       (value) => Object.defineProperty(window, 'isSecureContext', { value }),
       isSecureContext,

@@ -69,6 +69,7 @@ test('acceptance check 3: a revoked link shows a localized page, and the new cod
   await pressButton(app, 'Revoke and create new');
   await app.getByRole('alertdialog').getByRole('button', { name: 'Revoke' }).click();
   await app.getByRole('alertdialog').waitFor({ state: 'hidden' });
+  await expect.poll(() => scanInvite(app)).not.toBe(revokedInvite.url);
 
   const page = await openBrowser({ locale: 'es' });
   await page.goto(revokedInvite.url);

@@ -6,14 +6,10 @@ import { generatePhoto, generatePortraitVideo, listMedia } from '@engawa/test-su
 import type { Page } from '@playwright/test';
 
 import { expectNoAxeViolations } from '../support/accessibility';
-import { openChat } from '../support/appNavigation';
+import { getExactButton, openChat } from '../support/appNavigation';
 import { expect, test } from '../support/fixtures';
 import { attachInApp, attachOnWeb } from '../support/media';
 import { getMessageField, joinChat } from '../support/webChat';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function createDataTransfer(page: Page, filePath: string) {
   return page.evaluateHandle(
@@ -27,11 +23,11 @@ async function createDataTransfer(page: Page, filePath: string) {
 }
 
 async function expectPortraitPlayback(page: Page, tileName: string): Promise<void> {
-  await getButton(page, tileName).click();
+  await getExactButton(page, tileName).click();
   await page.waitForFunction(() => document.querySelector('video')?.played.length);
   await expect(page.locator('video')).toHaveJSProperty('videoWidth', 180);
   await expect(page.locator('video')).toHaveJSProperty('videoHeight', 320);
-  await getButton(page, 'Close').click();
+  await getExactButton(page, 'Close').click();
 }
 
 test('an app member and a guest exchange a photo and a portrait video', async ({
@@ -50,16 +46,21 @@ test('an app member and a guest exchange a photo and a portrait video', async ({
   await openChat(app);
 
   await attachInApp(app, t, [photo, mp4]);
-  await getButton(app, 'Send').click();
-  await expect(getButton(page, 'Photo 1 of 2').locator('img')).toHaveJSProperty(
+  await getExactButton(app, 'Remove video 2').waitFor();
+  await getExactButton(app, 'Send').click();
+  await expect(getExactButton(page, 'Photo 1 of 2').locator('img')).toHaveJSProperty(
     'naturalWidth',
     720,
   );
   await expectPortraitPlayback(page, 'Video 2 of 2');
 
   await attachOnWeb(page, t, [webm, photo]);
-  await getButton(page, 'Send').click();
-  await expect(getButton(app, 'Photo 2 of 2').locator('img')).toHaveJSProperty('naturalWidth', 720);
+  await getExactButton(page, 'Remove photo 2').waitFor();
+  await getExactButton(page, 'Send').click();
+  await expect(getExactButton(app, 'Photo 2 of 2').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    720,
+  );
   await expectPortraitPlayback(app, 'Video 1 of 2');
 });
 
@@ -76,7 +77,7 @@ test('pasted and dropped photos join the draft', async ({ page, server }) => {
   await getMessageField(page).dispatchEvent('dragover', { dataTransfer });
   await page.getByText('Drop photos or videos here').dispatchEvent('drop', { dataTransfer });
 
-  await expect(getButton(page, 'Remove photo 2')).toBeVisible();
+  await expect(getExactButton(page, 'Remove photo 2')).toBeVisible();
 });
 
 test('the eleventh file is rejected with the reason', async ({ page, server, t }) => {
@@ -116,7 +117,7 @@ test('an invalid file is rejected with the reason and stays out of the draft', a
     await attachOnWeb(page, t, file);
     await expect(page.getByRole('alert')).toContainText(expectedReason);
   }
-  await expect(getButton(page, 'Send')).toBeDisabled();
+  await expect(getExactButton(page, 'Send')).toBeDisabled();
 });
 
 test('a transparent 4,000 px photo is uploaded at 2,048 px on white', async ({
@@ -137,7 +138,7 @@ test('a transparent 4,000 px photo is uploaded at 2,048 px on white', async ({
     return { type: file.type, size: [image.width, image.height], cornerPixel };
   });
 
-  await getButton(page, 'Send').click();
+  await getExactButton(page, 'Send').click();
 
   expect(await upload).toEqual({
     type: 'image/jpeg',
@@ -150,9 +151,9 @@ test('a HEIC photo that the browser cannot decode is sent', async ({ page, serve
   await joinChat(page, await createGroup(server));
 
   await attachOnWeb(page, t, await generatePhoto({ width: 128, height: 96, format: 'heic' }));
-  await getButton(page, 'Send').click();
+  await getExactButton(page, 'Send').click();
 
-  await expect(getButton(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty(
+  await expect(getExactButton(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty(
     'naturalWidth',
     128,
   );
@@ -163,10 +164,13 @@ test('an upload that a reload interrupts is sent once', async ({ page, server, t
   await joinChat(page, ken);
   await attachOnWeb(page, t, await generatePhoto());
   await page.route(/\/media\?groupId=/, () => undefined, { times: 1 });
-  await Promise.all([page.waitForRequest(/\/media\?groupId=/), getButton(page, 'Send').click()]);
+  await Promise.all([
+    page.waitForRequest(/\/media\?groupId=/),
+    getExactButton(page, 'Send').click(),
+  ]);
 
   await page.reload();
 
-  await expect(getButton(page, 'Photo 1 of 1')).toBeVisible();
+  await expect(getExactButton(page, 'Photo 1 of 1')).toBeVisible();
   expect(await listMedia(ken)).toHaveLength(1);
 });

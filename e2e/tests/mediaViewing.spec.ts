@@ -50,6 +50,11 @@ test('the viewer works by keyboard and returns the focus', async ({ page, server
   await expect(viewer.getByText('2 of 3')).toBeVisible();
   await viewer.getByRole('button', { name: 'Previous' }).press('ArrowRight');
   await expect(viewer.getByText('3 of 3')).toBeVisible();
+  await expect(viewer.getByRole('img', { name: 'Photo 3 of 3' })).toHaveJSProperty(
+    'naturalWidth',
+    400,
+  );
+  await expect(viewer.getByRole('button', { name: 'Zoom in' })).toBeEnabled();
   await viewer.getByRole('button', { name: 'Zoom in' }).press('Enter');
   await expect(viewer.getByRole('button', { name: 'Zoom out' })).toBeEnabled();
   await page.keyboard.press('Escape');

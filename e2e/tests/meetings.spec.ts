@@ -72,6 +72,7 @@ test('the meeting dialog has no axe violation in any state', async ({ page, serv
 
   await planMeeting(creator, { place: 'Room B', note: 'Map: https://example.com/map' });
   await page.getByRole('button', GOING).click();
+  await expect(page.getByRole('list', GOING)).toContainText('Mia');
   await expectNoAxeViolations(page);
 
   await planMeeting(creator, { startsAt: getTokyoTime(-1, '14:00'), note: 'Agenda\n'.repeat(40) });

@@ -18,6 +18,7 @@ async function joinChatWithSpam(page: Page, server: ServerInfo, body = SPAM_TEXT
   const creator = await createGroup(server);
   await sendMessage(await addGuest(creator, 'Sam'), body);
   await joinChat(page, creator);
+  await getMessage(page, body).waitFor();
   return creator;
 }
 

@@ -45,6 +45,7 @@ test('the history names each action and its operator', async ({ page, server }) 
   const { operator } = await openReport(page, server);
 
   await page.getByRole('button', { name: 'Mark reviewed' }).press('Enter');
+  await expect(page.getByRole('button', { name: 'Reopen' })).toBeEnabled();
   await page.getByRole('button', { name: 'Reopen' }).press('Enter');
 
   await expect(page.getByRole('list', { name: 'History' }).getByRole('listitem')).toContainText([
@@ -125,13 +126,15 @@ test('at phone width the keyboard moves between a report and its list', async ({
 }) => {
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   const { row } = await openReport(page, server);
+  const heading = page.getByRole('heading', { name: 'Report about Sam' });
+  await expect(heading).toBeFocused();
 
   await page.keyboard.press('Shift+Tab');
   await page.keyboard.press('Enter');
   await expect(row).toBeVisible();
   await row.press('Enter');
 
-  await expect(page.getByRole('heading', { name: 'Report about Sam' })).toBeFocused();
+  await expect(heading).toBeFocused();
   await expect(row).toBeHidden();
   await expectNoAxeViolations(page);
 });

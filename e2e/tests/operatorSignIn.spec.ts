@@ -33,6 +33,7 @@ test('an account without the operator role sees no report', async ({ page, serve
   await openInbox(page, await signInUser(server));
 
   await expect(page.getByRole('heading')).toHaveText(t('operator.notOperator.title'));
+  await expectNoAxeViolations(page);
 });
 
 test('an ended session returns to the sign-in with an explanation', async ({ page, server, t }) => {

@@ -50,6 +50,7 @@ test('an upper-case address and full-width digits are accepted', async ({ page, 
   );
 
   await expect(getContinueLink(page)).toBeVisible();
+  await expectNoAxeViolations(page);
 });
 
 test('an invalid address is refused', async ({ page, t }) => {
@@ -104,4 +105,5 @@ test('the page has no form without an authorization request', async ({ page }) =
   await page.goto('/sign-in');
 
   await expect(page.getByRole('heading')).toHaveText('This sign-in link doesn’t work');
+  await expectNoAxeViolations(page);
 });

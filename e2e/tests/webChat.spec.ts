@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-import { listMessages, sendReceipts } from '@engawa/test-support/chatHistory';
+import { listMessages } from '@engawa/test-support/chatHistory';
 import { createGroup, sendEvent, sendMessage } from '@engawa/test-support/clients';
 
 import { expectNoAxeViolations } from '../support/accessibility';
@@ -90,16 +90,24 @@ test('a message is read in a visible tab only', async ({ page, server }) => {
   await expect.poll(async () => (await listMessages(ken))[0]?.readCount).toBe(1);
 });
 
-test('the read count is live and opens the readers', async ({ page, server }) => {
+test('acceptance check 6: a guest views a message, and Read by lists the name and time', async ({
+  page,
+  openBrowser,
+  server,
+}) => {
   const ken = await createGroup(server);
   await joinChat(page, ken);
   await sendChatMessage(page, 'Hello');
   await getMessage(page, 'Hello').locator('time').waitFor();
+  const readerPage = await openBrowser();
 
-  await sendReceipts(ken, await listMessages(ken));
+  await joinChat(readerPage, ken, 'Lucía');
+  await expect(getMessage(readerPage, 'Hello')).toBeInViewport();
   await page.getByRole('button', { name: 'Read 1' }).click();
 
-  await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText([/Ken.*Today/]);
+  await expect(page.getByRole('dialog', { name: 'Read by' }).getByRole('listitem')).toHaveText([
+    /Lucía.*\d:\d\d\s[AP]M/,
+  ]);
 });
 
 for (const viewport of [PHONE_VIEWPORT, DESKTOP_VIEWPORT]) {
@@ -117,6 +125,8 @@ for (const viewport of [PHONE_VIEWPORT, DESKTOP_VIEWPORT]) {
 
     await page.getByRole('button', { name: 'React with 👍' }).click();
 
+    await expect(page.locator('dialog')).toHaveCount(0);
+    await page.getByRole('button', { name: '👍, 1 person' }).waitFor();
     await expectNoAxeViolations(page);
   });
 }

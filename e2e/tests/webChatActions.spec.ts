@@ -1,17 +1,18 @@
 import { listMessages } from '@engawa/test-support/chatHistory';
 import { createGroup, sendMessage } from '@engawa/test-support/clients';
+import { makeGroupReadOnly } from '@engawa/test-support/groups';
 import type { ServerInfo } from '@engawa/test-support/server';
 import type { Page } from '@playwright/test';
 
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { restoreCreator } from '../support/groupStates';
 import {
   chooseMessageAction,
   getMessage,
   getMessageField,
   getMessageList,
   joinChat,
-  makeGroupReadOnly,
   openMessageMenu,
   sendChatMessage,
   touchMessage,
@@ -34,9 +35,11 @@ test('a reply needs only the keyboard', async ({ page, server }) => {
   await page.keyboard.press('Shift+Tab');
   await expect(getMessageList(page)).toBeFocused();
   await page.keyboard.press('ArrowUp');
+  await expect(getMessage(page, QUESTION)).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(page.getByRole('menuitem', { name: 'Reply' })).toBeFocused();
   await page.keyboard.press('Enter');
+  await expect(getMessageField(page)).toBeFocused();
   await page.keyboard.type('I do\n');
 
   await expect
@@ -91,6 +94,7 @@ test('an emoji from a category is inserted at the caret', async ({ page, server 
   await page.getByRole('button', { name: 'Insert an emoji' }).click();
   await page.getByRole('button', { name: 'Food and drink' }).click();
   await page.getByRole('gridcell', { name: 'grapes' }).click();
+  await expect(getMessageField(page)).toHaveValue('Go🍇!');
   await page.keyboard.type('?');
 
   await expect(getMessageField(page)).toHaveValue('Go🍇?!');
@@ -112,6 +116,8 @@ test('an edit is saved and keeps the draft', async ({ page, server }) => {
   await getMessageField(page).fill('My draft');
 
   await chooseMessageAction(page, 'Haruka does', 'Edit');
+  await expect(getMessageField(page)).toHaveValue('Haruka does');
+  await expect(getMessageField(page)).toBeFocused();
   await page.keyboard.type(' today\n');
 
   await expect(getMessage(page, 'Haruka does today')).toContainText('edited');
@@ -134,7 +140,7 @@ test('a refused edit is rolled back and keeps its text', async ({ page, server, 
   const ken = await joinAfterQuestion(page, server);
   await sendChatMessage(page, 'Haruka does');
   await chooseMessageAction(page, 'Haruka does', 'Edit');
-  await makeGroupReadOnly(server, ken);
+  await makeGroupReadOnly(server, ken.groupId);
 
   await sendChatMessage(page, 'Daniel does');
 
@@ -147,7 +153,7 @@ test('a refused reaction is rolled back', async ({ page, server, t }) => {
   const ken = await joinAfterQuestion(page, server);
   await sendChatMessage(page, 'I do');
   await openMessageMenu(page, 'I do');
-  await makeGroupReadOnly(server, ken);
+  await makeGroupReadOnly(server, ken.groupId);
 
   await page.getByRole('button', { name: 'React with 👍' }).click();
 
@@ -159,11 +165,11 @@ test('a refused message shows the reason and can be retried', async ({ page, ser
   const ken = await joinAfterQuestion(page, server);
   await sendChatMessage(page, 'Let me look');
   await getMessage(page, 'Let me look').locator('time').waitFor();
-  const restoreGroup = await makeGroupReadOnly(server, ken);
+  await makeGroupReadOnly(server, ken.groupId);
   await sendChatMessage(page, 'I do');
   await expect(getMessage(page, 'Not sent')).toContainText(t('errors.group_read_only'));
 
-  await restoreGroup();
+  await restoreCreator(server, ken);
   await page.getByRole('button', { name: 'Retry' }).click();
 
   await expect.poll(async () => (await listMessages(ken))[2]?.body).toBe('I do');

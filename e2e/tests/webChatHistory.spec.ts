@@ -53,6 +53,7 @@ test('an older page does not move the visible messages', async ({ page, server }
   await page.route(/beforeSequence/, (route) => void routes.push(route));
   await scrollListTo(page, 0);
   await page.getByRole('progressbar').waitFor();
+  await expect.poll(() => routes.length).toBe(1);
   await getRecord(page, 260).hover();
   const expectedBounds = await getRecord(page, 260).boundingBox();
 

@@ -3,6 +3,7 @@ import { callApi, createGroup, sendMessage, type Member } from '@engawa/test-sup
 import { executeSql } from '@engawa/test-support/server';
 import type { Page } from '@playwright/test';
 
+import { expectNoAxeViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { getBrowserGuest } from '../support/guests';
 import {
@@ -15,6 +16,10 @@ import {
 
 async function listBodies(member: Member): Promise<string[]> {
   return (await listMessages(member)).map((message) => message.body);
+}
+
+function readStorage(page: Page): Promise<string> {
+  return page.evaluate(() => JSON.stringify(localStorage));
 }
 
 /** Controls access to the API while pages still load, as from a cache. Call it before a page load. */
@@ -74,13 +79,13 @@ test('a removed guest loses the chat and its cache', async ({ page, server, t })
   await sendMessage(ken, 'The door code is 4821');
   await joinChat(page, ken);
   const { profileId } = await getBrowserGuest(page, ken);
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readStorage).toContain('door code');
+  await expect.poll(() => readStorage(page)).toContain('door code');
 
   await callApi(ken, 'POST', `/groups/${ken.groupId}/members/${profileId}/remove`);
 
   await expect(page.getByText(t('common.membershipEnd.removed.title'))).toBeVisible();
-  await expect.poll(readStorage).not.toContain(ken.groupId);
+  await expect.poll(() => readStorage(page)).not.toContain(ken.groupId);
+  await expectNoAxeViolations(page);
 });
 
 test('acceptance check 10: messages queued in an offline browser are delivered once', async ({
@@ -107,8 +112,10 @@ test('without the API the chat opens from its cache, with its outbox', async ({ 
   await sendMessage(ken, 'Welcome');
   const setApiState = await interceptApi(page);
   await joinChat(page, ken);
+  await expect.poll(() => readStorage(page)).toContain('Welcome');
   await setApiState('offline');
   await sendChatMessage(page, 'On the subway');
+  await getMessage(page, 'Waiting').waitFor();
 
   await page.reload();
 
@@ -119,13 +126,17 @@ test("two tabs keep each other's outbox", async ({ page, server }) => {
   const ken = await createGroup(server);
   const setApiState = await interceptApi(page);
   await joinChat(page, ken);
+  await expect.poll(() => readStorage(page)).toContain('Go Club');
   await setApiState('offline');
   await page.reload();
   const secondTab = await page.context().newPage();
   await secondTab.goto(page.url());
 
   await sendChatMessage(secondTab, 'From the second tab');
+  // Another tab's write reaches this tab's `localStorage` asynchronously.
+  await expect.poll(() => readStorage(page)).toContain('From the second tab');
   await sendChatMessage(page, 'From the first tab');
+  await getMessage(page, 'From the first tab').waitFor();
   await secondTab.close();
   await page.reload();
   await expect(getMessage(page, 'Waiting')).toHaveCount(2);

@@ -44,6 +44,16 @@ test('browser translation does not reach user-written text', async ({ page, serv
   await expect(page.locator('font', { hasText: /Go Club|Beginners welcome/ })).toHaveCount(0);
 });
 
+test('browser translation does not reach a taken name', async ({ page, server }) => {
+  await openInvite(page, await createGroup(server));
+  await simulateBrowserTranslation(page);
+
+  await submitField(page, 'Ken');
+
+  await expect(page.locator('font', { hasText: 'already called' })).toBeVisible();
+  await expect(page.locator('font', { hasText: /Ken/ })).toHaveCount(0);
+});
+
 test('the invite page keeps working under browser translation', async ({ page, server }) => {
   const creator = await createGroup(server);
   await openInvite(page, creator);

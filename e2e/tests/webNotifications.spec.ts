@@ -3,16 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
 import { waitForServiceWorker } from '../support/serviceWorker';
-import { getMessage, joinChat } from '../support/webChat';
-
-/** Playwright keeps every page visible and focused. */
-async function setTabVisibility(page: Page, visibility: DocumentVisibilityState): Promise<void> {
-  await page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.hasFocus = () => value === 'visible';
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibility);
-}
+import { getMessage, joinChat, setTabVisibility } from '../support/webChat';
 
 function listNotificationBodies(page: Page): Promise<string[]> {
   return page.evaluate(async () => {

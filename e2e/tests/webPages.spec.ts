@@ -38,9 +38,21 @@ test('a page that failed to load recovers after a reload', async ({ page, t }) =
   await page.route('**/assets/HomePage-*.js', (route) => route.abort());
   await page.goto('/');
   await expect(page.getByRole('heading')).toHaveText(t('common.renderError.title'));
+  await expectNoAxeViolations(page);
   await page.unrouteAll();
 
   await page.getByRole('button', { name: 'Reload' }).click();
 
   await expect(page.getByRole('heading')).toHaveText(t('join.home.empty.title'));
 });
+
+for (const documentName of ['terms', 'privacy', 'support']) {
+  test(`the ${documentName} page passes axe in English and Japanese`, async ({ page }) => {
+    for (const language of ['en', 'ja']) {
+      const response = await page.goto(`/legal/${documentName}/${language}`);
+
+      expect(response?.status()).toBe(200);
+      await expectNoAxeViolations(page);
+    }
+  });
+}
