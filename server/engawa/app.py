@@ -56,8 +56,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.context = AppContext(settings, adapters)
     app.state.socket_server = create_socket_server(app.state.context, EVENT_ROUTERS)
     socket_app = socketio.ASGIApp(app.state.socket_server)
-    # Starlette also accepts an ASGI application as the endpoint.
-    app.router.add_websocket_route("/socket.io/", socket_app)  # type: ignore[arg-type]
+    app.router.add_websocket_route("/socket.io/", socket_app)
     app.mount("/static", StaticFiles(packages=[("engawa.pages", "static")]))
     app.router.default = GZipMiddleware(WebClientFiles(settings.web_directory), compresslevel=6)
     add_middleware(app, settings)

@@ -4,6 +4,7 @@ from collections.abc import Awaitable, Callable, Sequence
 from functools import partial
 from uuid import UUID
 
+import orjson
 from sqlalchemy import (
     ARRAY,
     URL,
@@ -39,6 +40,7 @@ def create_engine(settings: Settings) -> AsyncEngine:
         build_asyncpg_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        json_deserializer=orjson.loads,
         # Keeps message text and tokens out of logged exceptions.
         hide_parameters=True,
         # Compiling a statement takes far longer than running any of ours.

@@ -29,7 +29,7 @@ PROFILES_BY_ID = select(Profile).where(is_in_array(Profile.id, "ids"))
 
 async def load_profiles(db: DatabaseSession, ids: Sequence[UUID]) -> dict[UUID, ProfileData]:
     profiles = await db.scalars(PROFILES_BY_ID, {"ids": ids})
-    return {profile.id: ProfileData.model_validate(profile) for profile in profiles}
+    return {profile.id: ProfileData.from_row(profile) for profile in profiles}
 
 
 def get_activity_time(group: GroupData) -> datetime:
@@ -52,8 +52,8 @@ async def build_groups(
     def build_group(group: Group, profile: Profile, unread_count: int) -> GroupData:
         message = message_by_group.get(group.id)
         return GroupData(
-            **vars(GroupInfo.model_validate(group)),
-            current_profile=OwnProfileData.model_validate(profile),
+            **vars(GroupInfo.from_row(group)),
+            current_profile=OwnProfileData.from_row(profile),
             last_message=message,
             last_message_sender=senders.get(message.sender_profile_id) if message else None,
             unread_count=unread_count if profile.is_complete else 0,

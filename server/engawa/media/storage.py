@@ -14,7 +14,9 @@ from engawa.errors import ApiError, ErrorCode
 from engawa.settings import Settings
 
 READ_CHUNK_BYTES = 256 * 1024
-# Each part in flight holds 5 MB of memory.
+# A part in flight is held in memory. S3 accepts none smaller than 5 MB.
+S3_PART_BYTES = 5 * 1024 * 1024
+DIRECTORY_PART_BYTES = 1024 * 1024
 MAX_CONCURRENT_PARTS = 2
 
 
@@ -43,7 +45,10 @@ def parse_group_id(storage_path: str) -> UUID:
 
 
 async def put_file(store: ObjectStore, storage_path: str, source_path: Path) -> None:
-    await store.put_async(storage_path, source_path, max_concurrency=MAX_CONCURRENT_PARTS)
+    part_bytes = S3_PART_BYTES if isinstance(store, S3Store) else DIRECTORY_PART_BYTES
+    await store.put_async(
+        storage_path, source_path, chunk_size=part_bytes, max_concurrency=MAX_CONCURRENT_PARTS
+    )
 
 
 def download_file(store: ObjectStore, storage_path: str, output_path: Path) -> None:

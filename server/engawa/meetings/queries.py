@@ -15,7 +15,8 @@ RSVP_ARRAY_JSON = func.json_agg(aggregate_order_by(RSVP_JSON, Rsvp.updated_at))
 MEMBER_RSVPS_JSON = (
     select(func.coalesce(RSVP_ARRAY_JSON, literal_column("'[]'")))
     .join_from(Rsvp, Profile)
-    .where(Rsvp.meeting_id == Meeting.id, IS_MEMBER)
+    # Without the group, the planner can choose to scan all profiles for each meeting.
+    .where(Rsvp.meeting_id == Meeting.id, Profile.group_id == Meeting.group_id, IS_MEMBER)
     .scalar_subquery()
 )
 # Built once and without ORM entities, because every group list runs it.

@@ -3,7 +3,8 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, AwareDatetime, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, StringConstraints, with_config
+from typing_extensions import TypedDict
 
 from engawa.input_limits import LIMITS
 from engawa.meetings.models import RsvpAnswer
@@ -55,7 +56,9 @@ class RsvpUpdate(Schema):
     answer: RsvpAnswer
 
 
-class RsvpData(Schema):
+# A group list can hold thousands of these, and a model costs five times more to build.
+@with_config(Schema.model_config | {"use_enum_values": True})
+class RsvpData(TypedDict):
     profile_id: UUID
     answer: RsvpAnswer
 

@@ -15,9 +15,9 @@ from sqlalchemy import (
     ScalarSelect,
     Select,
     SQLColumnExpression,
+    all_,
     and_,
     bindparam,
-    exists,
     func,
     select,
 )
@@ -38,11 +38,10 @@ MAX_UNREAD_COUNT = 100
 
 def build_visibility_condition(viewer_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Match messages that are neither deleted nor from a profile that the viewer blocked."""
-    is_blocked = exists().where(
-        Block.blocker_profile_id == viewer_id,
-        Block.blocked_profile_id == Message.sender_profile_id,
-    )
-    return and_(Message.deleted_at.is_(None), ~is_blocked.correlate_except(Block))
+    blocks = select(Block.blocked_profile_id).where(Block.blocker_profile_id == viewer_id)
+    # An array is built once per viewer, where NOT EXISTS would run for each message.
+    blocked_ids = func.array(blocks.correlate_except(Block).scalar_subquery())
+    return and_(Message.deleted_at.is_(None), Message.sender_profile_id != all_(blocked_ids))
 
 
 # These subqueries are correlated to the `Profile` of the enclosing statement.

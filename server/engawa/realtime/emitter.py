@@ -50,10 +50,9 @@ class EventEmitter:
         self, event: ServerEvent[SchemaT], payload: SchemaT, session_ids: Sequence[UUID]
     ) -> None:
         """Deliver at most once. Clients recover a lost event by revision."""
-        packet = socketio.packet.Packet(
-            socketio.packet.EVENT, [event.name, payload.model_dump(mode="json")], binary=False
-        )
-        delivery = Delivery(packet.encode(), [str(session_id) for session_id in session_ids])
+        # Equal to `socketio.packet.Packet.encode`, which would serialize the payload twice.
+        packet = f'{socketio.packet.EVENT}["{event.name}",{payload.model_dump_json()}]'
+        delivery = Delivery(packet, [str(session_id) for session_id in session_ids])
         self._relay_batcher.add_item(delivery)
         self._send_to_local_sockets(delivery)
         # A worker's event loop stops between jobs, so it cannot publish in the background.

@@ -16,8 +16,8 @@ CLOSE_TIMEOUT_SECONDS = 1
 SCOPE_KEY = "engawa.send_queue"
 
 
-def count_characters(message: Message) -> int:
-    return len(message and message.get("text") or "")
+def count_characters(message: Message | None) -> int:
+    return len(message.get("text") or "") if message else 0
 
 
 class SendQueue:
