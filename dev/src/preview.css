@@ -23,3 +23,8 @@ body > div[style*='safe-area-inset-top'] {
 #root textarea {
   field-sizing: content;
 }
+
+/* iOS breaks Korean between words. */
+#root [lang='ko'] {
+  word-break: keep-all;
+}
