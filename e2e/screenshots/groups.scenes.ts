@@ -75,7 +75,16 @@ scene('group list without a cache', async ({ page: app, previewUrl, server, t, c
   await app.getByRole('progressbar').waitFor();
   await capture(app, 'groups-loading');
 
+  await app.getByRole('tab', { name: t('common.tabs.meetings') }).click();
+  await app.getByRole('heading', { name: t('common.tabs.meetings') }).waitFor();
+  await app.getByRole('progressbar').last().waitFor();
+  await capture(app, 'meetings-tab-loading');
+
   await abortRequest();
+  await app.getByText(t('meetings.agenda.loadFailed')).waitFor();
+  await capture(app, 'meetings-tab-failed');
+
+  await app.getByRole('tab', { name: t('common.tabs.groups') }).click();
   await app.getByText(t('groups.list.loadFailed')).waitFor();
   await capture(app, 'groups-failed');
 });
@@ -110,8 +119,17 @@ scene('group creation', async ({ openApp, server, t, capture }) => {
   await pressButton(app, t('common.discardChanges.cancel'));
 
   await pressButton(app, t('common.retry'));
-  await app.getByRole('textbox', { name: t('groups.profile.name') }).fill('Ken');
+  const displayNameField = app.getByRole('textbox', { name: t('groups.profile.name') });
+  await displayNameField.fill('Ken');
   await capture(app, 'group-profile-setup');
+
+  await displayNameField.clear();
+  await pressButton(app, t('groups.profile.submit'));
+  await app.getByText(t('validation.displayNameRequired')).waitFor();
+  await capture(app, 'group-profile-blank');
+
+  await displayNameField.fill('Ken from the Saturday beginners’ table');
+  await capture(app, 'group-profile-too-long');
 });
 
 scene('profile setup after an invite', async ({ openApp, server, t, capture }) => {
