@@ -118,7 +118,7 @@ async def test_client_that_stops_reading_loses_its_queue_and_its_socket(backend,
         websocket.transport.pause_reading()
 
         # 48 MB, far more than the kernel's socket buffers hold.
-        for _ in range(1000):
+        for _ in range(3000):
             await backend.context.emitter.emit_event(MESSAGE_NEW, message, [session_id])
             await asyncio.sleep(0)
 
