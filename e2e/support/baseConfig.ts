@@ -1,23 +1,12 @@
 import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
+import { findChromium } from './chromium';
 import { PHONE_VIEWPORT } from './viewports';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 // All workers share one server process.
 const MAX_WORKER_COUNT = 4;
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath) {
-    throw new Error(`PATH has none of ${CHROMIUM_COMMANDS.join(', ')}: set CHROMIUM_PATH`);
-  }
-  return executablePath;
-}
 
 // Playwright empties `outputDir`, so concurrent runs need their own. Workers inherit the variable.
 process.env.E2E_RUN_ID ??= String(process.pid);

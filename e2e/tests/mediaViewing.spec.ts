@@ -35,12 +35,15 @@ test("the app's viewer moves by a swipe", async ({ openApp, server }) => {
   await app.getByRole('button', { name: 'Photo 1 of 2' }).click();
   await app.getByRole('img', { name: 'Photo 1 of 2' }).hover();
 
-  await app.mouse.move(340, 400);
-  await app.mouse.down();
-  await app.mouse.move(40, 400, { steps: 10 });
-  await app.mouse.up();
+  // Nothing in the DOM shows when the gallery is ready for a gesture.
+  await expect(async () => {
+    await app.mouse.move(340, 400);
+    await app.mouse.down();
+    await app.mouse.move(40, 400, { steps: 10 });
+    await app.mouse.up();
 
-  await expect(app.getByText('2 of 2')).toBeVisible();
+    await expect(app.getByText('2 of 2')).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 20_000 });
 });
 
 test('the viewer works by keyboard and returns the focus', async ({ page, server }) => {

@@ -1,9 +1,12 @@
 import { createGroup, sendMessage } from '@engawa/test-support/clients';
 import type { Page } from '@playwright/test';
 
+import { findFullChromium } from '../support/chromium';
 import { expect, test } from '../support/fixtures';
 import { waitForServiceWorker } from '../support/serviceWorker';
 import { getMessage, joinChat, setTabVisibility } from '../support/webChat';
+
+test.use({ launchOptions: { executablePath: findFullChromium() } });
 
 function listNotificationBodies(page: Page): Promise<string[]> {
   return page.evaluate(async () => {
