@@ -69,6 +69,8 @@ async function runSteps(steps, { isHttpBlocked = false } = {}): Promise<TestClie
   const reader = await startTestClient(await addMember(writer.member));
   const { socket, takeAction } = await interceptEvents(reader);
   if (isHttpBlocked) {
+    // On a slow machine a gap would time out, and the failed request would discard the buffer.
+    reader.synchronizer.stopTimers();
     reader.network.setMode('offline');
   }
   let deliveries = [];
