@@ -43,8 +43,8 @@ def create_engine(settings: Settings) -> AsyncEngine:
         json_deserializer=orjson.loads,
         # Keeps message text and tokens out of logged exceptions.
         hide_parameters=True,
-        # Compiling a statement takes far longer than running any of ours.
-        connect_args={"server_settings": {"jit": "off"}},
+        # Compiling a statement or starting a parallel worker takes longer than any of our queries.
+        connect_args={"server_settings": {"jit": "off", "max_parallel_workers_per_gather": "0"}},
     )
 
 
