@@ -10,7 +10,7 @@ test('a block that is made while the block list is being fetched is not missed',
   const guest = await addGuest(creator);
   const { store, context } = await startTestClient(creator);
   await context.synchronizer.synchronizeAccount();
-  delayNextResponse(/\/blocks$/, async () => {
+  delayNextResponse(/\/groups$/, async () => {
     await blockMember(creator, guest);
     // The synchronization that `block:update` starts, before the outdated response arrives.
     void context.synchronizer.synchronizeAccount();

@@ -59,6 +59,23 @@ test('an edit made while the client was offline reaches the message and its quot
     .toMatchObject([{ body: 'room B' }, { replyTo: { body: 'room B' } }]);
 });
 
+test('a receipt sent while the client was offline reaches the read count', async () => {
+  const { creator, client } = await startMemberClient();
+  const guest = await addGuest(creator);
+  const message = await sendMessage(creator, 'hello');
+  await waitUntil(() => client.getMessages().length === 1);
+  await client.disconnectNetwork();
+  // A direct insert emits no event that could arrive after the reconnection.
+  await executeSql(
+    server,
+    `INSERT INTO read_receipts VALUES ('${message.id}', '${guest.profileId}', now())`,
+  );
+
+  await client.reconnectNetwork();
+
+  await expect.poll(client.getMessages, POLL_OPTIONS).toMatchObject([{ readCount: 1 }]);
+});
+
 test('a new guest is counted', async () => {
   const { creator, client } = await startMemberClient();
 

@@ -4,17 +4,20 @@ from collections.abc import Awaitable, Callable, Sequence
 from functools import partial
 from uuid import UUID
 
-import orjson
 from sqlalchemy import (
     ARRAY,
     URL,
+    BigInteger,
     BindParameter,
     ColumnElement,
+    Integer,
     SQLColumnExpression,
     Uuid,
     any_,
     bindparam,
+    literal_column,
     make_url,
+    select,
 )
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -40,12 +43,25 @@ def create_engine(settings: Settings) -> AsyncEngine:
         build_asyncpg_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        json_deserializer=orjson.loads,
         # Keeps message text and tokens out of logged exceptions.
         hide_parameters=True,
         # Compiling a statement or starting a parallel worker takes longer than any of our queries.
         connect_args={"server_settings": {"jit": "off", "max_parallel_workers_per_gather": "0"}},
     )
+
+
+def inline_integer(value: int) -> ColumnElement[int]:
+    """With a parameter as its LIMIT, PostgreSQL plans a prepared statement on every execution."""
+    return literal_column(f"{value:d}", Integer())
+
+
+def bind_opaque_integer(parameter_name: str) -> ColumnElement[int]:
+    """A parameter whose value the planner cannot see.
+
+    PostgreSQL plans a prepared statement on every execution while the actual values give a lower
+    cost estimate than unknown ones. For a large statement that takes longer than running it.
+    """
+    return select(bindparam(parameter_name, type_=BigInteger())).scalar_subquery()
 
 
 def bind_ids(parameter_name: str) -> BindParameter[Sequence[UUID]]:
@@ -77,11 +93,6 @@ class DatabaseSession(AsyncSession):
 
     def queue_job(self, job: Job[SchemaT], payload: SchemaT) -> None:
         self._commit_callbacks.append(partial(try_enqueue_job, self._job_queue, job, payload))
-
-    async def begin_snapshot(self) -> None:
-        """Start a transaction whose statements all read one snapshot."""
-        await self.rollback()
-        await self.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
     async def commit(self) -> None:
         callbacks, self._commit_callbacks = self._commit_callbacks, []

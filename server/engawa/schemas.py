@@ -1,6 +1,6 @@
 """Base classes of the wire types."""
 
-from typing import Annotated, Generic, Self, TypeVar
+from typing import Annotated, Generic, TypeVar
 
 from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
@@ -20,11 +20,6 @@ class Schema(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
     )
-
-    @classmethod
-    def from_row(cls, row: object) -> Self:
-        """Like `model_validate`, without a failed lookup of each field's alias."""
-        return cls.model_validate(row, by_alias=False, by_name=True)
 
 
 class Page(Schema, Generic[ItemT]):

@@ -10,20 +10,16 @@ async def get_isolation_level(db):
     return first[0] if first == second else "autocommit"
 
 
-async def test_snapshot_replaces_autocommit(backend):
+async def test_autocommit_session_starts_no_transaction(backend):
     async with backend.context.open_database(is_autocommit=True) as db:
         assert await get_isolation_level(db) == "autocommit"
-
-        await db.begin_snapshot()
-
-        assert await get_isolation_level(db) == "repeatable read"
 
 
 async def test_pooled_connection_returns_to_the_default_isolation_level(backend):
     settings = backend.settings.model_copy(update={"database_pool_size": 1})
     context = AppContext(settings, backend.adapters)
     async with context.open_database(is_autocommit=True) as db:
-        await db.begin_snapshot()
+        await db.execute(TRANSACTION_STATE)
 
     async with context.open_database() as db:
         assert await get_isolation_level(db) == "read committed"

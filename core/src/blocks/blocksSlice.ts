@@ -13,6 +13,9 @@ export const blocksSlice = createSlice({
   initialState,
   reducers: {},
   extraReducers: (builder) => {
+    builder.addMatcher(api.endpoints.listGroups.matchFulfilled, (state, { payload }) => {
+      state.items = payload.blocks;
+    });
     builder.addMatcher(api.endpoints.listBlocks.matchFulfilled, (state, { payload }) => {
       state.items = payload.items;
     });

@@ -6,7 +6,7 @@ import {
   type HistoryPage,
   type MessageData,
   type ProfileData,
-  type ReadCounts,
+  type ReadCount,
 } from '../api/generated';
 import { getServerEventAction } from '../realtime/events';
 import {
@@ -45,15 +45,12 @@ function storeProfile(chat: Chat, profile: ProfileData): void {
   }
 }
 
-function storeReadCounts(state: ChatsState, { payload }: { payload: ReadCounts }): void {
-  const chat = state.byGroupId[payload.groupId];
-  const counts = new Map(payload.counts.map(({ messageId, readCount }) => [messageId, readCount]));
-  if (chat) {
-    chat.messages = current(chat).messages.map((message) => {
-      const readCount = counts.get(message.id) ?? 0;
-      return readCount > message.readCount ? { ...message, readCount } : message;
-    });
-  }
+function storeReadCounts(chat: Chat, readCounts: ReadCount[]): void {
+  const counts = new Map(readCounts.map(({ messageId, readCount }) => [messageId, readCount]));
+  chat.messages = current(chat).messages.map((message) => {
+    const readCount = counts.get(message.id) ?? 0;
+    return readCount > message.readCount ? { ...message, readCount } : message;
+  });
 }
 
 export const chatsSlice = createSlice({
@@ -89,6 +86,7 @@ export const chatsSlice = createSlice({
         const chat = state.byGroupId[changes.group.id];
         if (chat) {
           storeMessages(chat, changes.messages);
+          storeReadCounts(chat, changes.readCounts);
           changes.profiles.forEach((profile) => storeProfile(chat, profile));
           chat.revision = changes.revision;
         }
@@ -115,8 +113,12 @@ export const chatsSlice = createSlice({
       .addCase(endMembership, (state, { payload }) => {
         delete state.byGroupId[payload.groupId];
       })
-      .addCase(receiptRead, storeReadCounts)
-      .addMatcher(api.endpoints.listReadCounts.matchFulfilled, storeReadCounts);
+      .addCase(receiptRead, (state, { payload }) => {
+        const chat = state.byGroupId[payload.groupId];
+        if (chat) {
+          storeReadCounts(chat, payload.counts);
+        }
+      });
   },
   selectors: {
     selectChat: (state, groupId: string) => state.byGroupId[groupId],

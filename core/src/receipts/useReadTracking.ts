@@ -1,13 +1,9 @@
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 
-import { FETCH_ONCE } from '../api/baseApi';
-import { api } from '../api/generated';
-import { LIMITS } from '../api/limits.generated';
-import { selectChat } from '../chat/chatsSlice';
 import { type ChatRow, getRowSequence } from '../chat/rows';
 import { advanceReadCursor, selectGroup } from '../groups/groupsSlice';
 import { recomputeSummary } from '../groups/summary';
-import { selectIsForeground, selectIsOnline } from '../realtime/connectionSlice';
+import { selectIsForeground } from '../realtime/connectionSlice';
 import type { AppThunk } from '../store/context';
 import { useAppDispatch, useAppSelector, useClientContext } from '../store/hooks';
 import { VisibilityTracker } from './VisibilityTracker';
@@ -18,24 +14,6 @@ function markRead(groupId: string, sequence: number): AppThunk {
     dispatch(advanceReadCursor({ groupId, sequence }));
     if (selectGroup(getState(), groupId)?.unreadCount) {
       recomputeSummary({ dispatch, getState }, groupId);
-    }
-  };
-}
-
-/** Read counts are outside the revision, so synchronization does not recover missed ones. */
-function refreshReadCounts(groupId: string, visibleRows: ChatRow[]): AppThunk {
-  return (dispatch, getState) => {
-    const messages = selectChat(getState(), groupId)?.messages ?? [];
-    const sequences = messages.map((message) => message.sequence);
-    const visibleIndex = sequences.indexOf(Math.max(...visibleRows.map(getRowSequence)));
-    // The server returns one batch, which ends at `lastSequence`. Centre it on the visible rows.
-    const centeredLastSequence =
-      visibleIndex < 0 ? undefined : sequences[visibleIndex + LIMITS.receiptBatchSize / 2];
-    const firstSequence = sequences[0];
-    const lastSequence = centeredLastSequence ?? sequences.at(-1);
-    if (firstSequence && lastSequence) {
-      const query = { groupId, firstSequence, lastSequence };
-      void dispatch(api.endpoints.listReadCounts.initiate(query, FETCH_ONCE));
     }
   };
 }
@@ -52,9 +30,8 @@ function listReceiptIds(rows: ChatRow[]): string[] {
  */
 export function useReadTracking(groupId: string, isFocused: boolean): (rows: ChatRow[]) => void {
   const dispatch = useAppDispatch();
-  const { receiptSender } = useClientContext();
+  const { receiptSender, synchronizer } = useClientContext();
   const isReading = useAppSelector(selectIsForeground) && isFocused;
-  const isOnline = useAppSelector(selectIsOnline);
   const visibleRows = useRef<ChatRow[]>([]);
   const markedSequence = useRef(0);
   const tracker = useMemo(
@@ -64,30 +41,25 @@ export function useReadTracking(groupId: string, isFocused: boolean): (rows: Cha
 
   const setVisibleRows = useCallback(
     (rows: ChatRow[]) => {
+      const sequence = Math.max(...rows.map(getRowSequence));
       visibleRows.current = rows;
+      synchronizer.getGroup(groupId).setVisibleSequence(sequence);
       if (!isReading) {
         return;
       }
       tracker.setVisibleIds(listReceiptIds(rows));
-      const sequence = Math.max(...rows.map(getRowSequence));
       if (sequence > markedSequence.current) {
         markedSequence.current = sequence;
         dispatch(markRead(groupId, sequence));
       }
     },
-    [dispatch, groupId, isReading, tracker],
+    [dispatch, groupId, isReading, synchronizer, tracker],
   );
 
   useEffect(() => {
     setVisibleRows(visibleRows.current);
     return () => tracker.setVisibleIds([]);
   }, [setVisibleRows, tracker]);
-
-  useEffect(() => {
-    if (isOnline) {
-      dispatch(refreshReadCounts(groupId, visibleRows.current));
-    }
-  }, [dispatch, groupId, isOnline]);
 
   return setVisibleRows;
 }

@@ -6,6 +6,7 @@ import { buildHistoryQuery, type PageRequest } from '../chat/messageWindow';
 import { selectGroup, selectMembershipEndReason } from '../groups/groupsSlice';
 import { recomputeSummary, summarizeChange } from '../groups/summary';
 import { selectIsOnline } from '../realtime/connectionSlice';
+import { getReadCountRange } from '../receipts/readCountRange';
 import type { StoreAccess } from '../store/reducer';
 import { applyChange, type GroupChange, receiveChanges, receiveSnapshot } from './actions';
 
@@ -32,6 +33,7 @@ export class GroupSynchronizer {
   private queuedSync?: Promise<void>;
   private syncTimer?: ReturnType<typeof setTimeout>;
   private lastSyncTime = -Infinity;
+  private visibleSequence?: number;
   private isStale = false;
   private isStopped = false;
 
@@ -47,6 +49,11 @@ export class GroupSynchronizer {
     return () => {
       this.observerCount -= 1;
     };
+  }
+
+  /** `sequence` belongs to the newest message on screen. */
+  setVisibleSequence(sequence: number): void {
+    this.visibleSequence = sequence;
   }
 
   receiveChange(change: GroupChange): void {
@@ -135,7 +142,11 @@ export class GroupSynchronizer {
     if (!chat) {
       return this.fetchSnapshot();
     }
-    const query = { groupId: this.groupId, afterRevision: chat.revision };
+    const query = {
+      groupId: this.groupId,
+      afterRevision: chat.revision,
+      ...getReadCountRange(chat.messages, this.visibleSequence),
+    };
     const changes = await this.store
       .dispatch(api.endpoints.listChanges.initiate(query, FETCH_ONCE))
       .unwrap();

@@ -29,7 +29,7 @@ export class Synchronizer {
   }
 
   async synchronizeAccount(): Promise<void> {
-    await Promise.all([this.fetchLists(), this.synchronizeObservedGroups()]);
+    await Promise.all([this.queueListFetch(), this.synchronizeObservedGroups()]);
   }
 
   /** Polling finds a lost event that no later event reveals as a gap. */
@@ -53,15 +53,12 @@ export class Synchronizer {
     await Promise.all(observed.map((group) => group.synchronizeGroup()));
   }
 
-  /** Waits for the requests in flight. RTK Query would reuse them, although they can be outdated. */
-  private fetchLists(): Promise<void> {
+  /** Waits for the request in flight. RTK Query would reuse it, although it can be outdated. */
+  private queueListFetch(): Promise<void> {
     this.queuedFetch ??= this.lastFetch.then(async () => {
       this.queuedFetch = undefined;
       if (!this.isStopped) {
-        await Promise.all([
-          this.fetchGroupList(),
-          this.store.dispatch(api.endpoints.listBlocks.initiate(undefined, FETCH_ONCE)),
-        ]);
+        await this.fetchGroupList();
       }
     });
     this.lastFetch = this.queuedFetch;

@@ -39,7 +39,8 @@ class SessionStrategy(Strategy[User, UUID]):
         return await sessions.create_user_token(self._db, self._settings, user.id)
 
     async def destroy_token(self, token: str, user: User) -> None:
-        await sessions.delete_session(self._db, sessions.decode_token(self._settings, token))
+        session_id = sessions.decode_token(self._settings.secret_key, token)
+        await sessions.delete_session(self._db, session_id)
 
 
 async def get_user_manager(db: Database) -> UserManager:

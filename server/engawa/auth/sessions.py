@@ -2,12 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, bindparam, delete, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
 
 from engawa.auth.models import DeviceSession
 from engawa.auth.schemas import SESSION_END, SessionEnd
@@ -20,11 +20,12 @@ SESSION_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "engawa:session"
+CACHED_TOKEN_COUNT = 10_000
 
 IS_UNEXPIRED_SESSION = DeviceSession.expires_at > func.now()
-SELECT_SESSION = select(DeviceSession).where(
-    DeviceSession.id == bindparam("session_id"), IS_UNEXPIRED_SESSION
-)
+SELECT_SESSION = select(
+    DeviceSession.principal_id, DeviceSession.guest_id, DeviceSession.expires_at
+).where(DeviceSession.id == bindparam("session_id"), IS_UNEXPIRED_SESSION)
 SELECT_SESSION_IDS = select(DeviceSession.id).where(
     DeviceSession.principal_id == bindparam("principal_id"), IS_UNEXPIRED_SESSION
 )
@@ -57,9 +58,10 @@ def encode_token(settings: Settings, session_id: UUID) -> str:
     return jwt.encode(claims, load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
 
 
-def decode_token(settings: Settings, token: str | None) -> UUID:
-    """Return the session ID in `token`."""
-    key = load_signing_key(settings.secret_key)
+@lru_cache(maxsize=CACHED_TOKEN_COUNT)
+def decode_token(secret_key: SecretStr, token: str | None) -> UUID:
+    """Return the session ID in `token`. Only the session expires, so the result never changes."""
+    key = load_signing_key(secret_key)
     try:
         claims = jwt.decode(token or "", key, [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
     except (jwt.InvalidTokenError, UnicodeEncodeError):
@@ -76,18 +78,20 @@ async def create_user_token(db: DatabaseSession, settings: Settings, user_id: UU
 
 async def authenticate_session(db: DatabaseSession, session_id: UUID) -> Caller:
     """Call this before any write: it commits when it extends the session."""
-    session = await db.scalar(SELECT_SESSION, {"session_id": session_id})
+    session = (await db.execute(SELECT_SESSION, {"session_id": session_id})).first()
     if session is None:
         raise ApiError(ErrorCode.AUTHENTICATION_REQUIRED, "session is revoked or expired")
-    caller = Caller(session.id, session.principal_id, is_guest=session.guest_id is not None)
-    if session.expires_at < compute_session_expiry() - RENEWAL_INTERVAL:
-        session.expires_at = compute_session_expiry()
+    expires_at = compute_session_expiry()
+    if session.expires_at < expires_at - RENEWAL_INTERVAL:
+        await db.execute(
+            update(DeviceSession).filter_by(id=session_id).values(expires_at=expires_at)
+        )
         await db.commit()
-    return caller
+    return Caller(session_id, session.principal_id, is_guest=session.guest_id is not None)
 
 
 async def authenticate_token(db: DatabaseSession, settings: Settings, token: str | None) -> Caller:
-    return await authenticate_session(db, decode_token(settings, token))
+    return await authenticate_session(db, decode_token(settings.secret_key, token))
 
 
 async def list_session_ids(db: DatabaseSession, principal_id: UUID) -> list[UUID]:

@@ -14,7 +14,7 @@ from engawa.errors import ApiError, ErrorCode
 from engawa.groups.membership import get_member_profile
 from engawa.groups.models import Group
 from engawa.moderation.models import Block
-from engawa.profiles.models import IS_MEMBER, Profile
+from engawa.profiles.models import Profile
 from engawa.profiles.schemas import ProfileData
 
 MISSED_CALL_PAGE_SIZE = 20
@@ -98,7 +98,7 @@ async def find_current_call(db: DatabaseSession, device: Caller) -> CallData | N
 async def list_missed_calls(db: DatabaseSession, device: Caller) -> CallPage:
     """List the undismissed missed calls that the user can return, newest first."""
     user_id = device.principal_id
-    member_ids = select(Profile.id).where(IS_MEMBER)
+    member_ids = select(Profile.id).where(Profile.is_member)
     statement = (
         select(Call)
         .where(

@@ -6,7 +6,7 @@ from engawa.database import DatabaseSession
 from engawa.groups.models import Group
 from engawa.groups.service import publish_group
 from engawa.invites.service import revoke_invite
-from engawa.profiles.models import IS_MEMBER, Profile, ProfileStatus, Role
+from engawa.profiles.models import Profile, ProfileStatus, Role
 from engawa.profiles.service import end_membership, publish_profile
 
 
@@ -26,7 +26,7 @@ async def reassign_creator_role(db: DatabaseSession, group: Group) -> None:
     """The former creator must no longer be a member. Needs the group's row lock."""
     successor = await db.scalar(
         select(Profile)
-        .where(Profile.group_id == group.id, Profile.user_id.is_not(None), IS_MEMBER)
+        .where(Profile.group_id == group.id, Profile.user_id.is_not(None), Profile.is_member)
         .order_by(Profile.joined_at)
         .limit(1)
     )

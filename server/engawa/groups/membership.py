@@ -14,7 +14,7 @@ from engawa.auth.sessions import IS_UNEXPIRED_SESSION
 from engawa.database import DatabaseSession
 from engawa.errors import ApiError, ErrorCode
 from engawa.groups.models import Group
-from engawa.profiles.models import IS_MEMBER, Profile, ProfileStatus, Role
+from engawa.profiles.models import Profile, ProfileStatus, Role
 from engawa.realtime.emitter import ServerEvent
 from engawa.schemas import SchemaT
 
@@ -24,7 +24,7 @@ PROFILE_SESSIONS = (
     .join_from(DeviceSession, Profile, Profile.principal_id == DeviceSession.principal_id)
     .where(IS_UNEXPIRED_SESSION)
 )
-MEMBER_SESSIONS = PROFILE_SESSIONS.where(IS_MEMBER)
+MEMBER_SESSIONS = PROFILE_SESSIONS.where(Profile.is_member)
 MEMBER_SESSIONS_OF_GROUP = MEMBER_SESSIONS.where(Profile.group_id == bindparam("group_id"))
 LOCKED_GROUP = (
     select(Group)

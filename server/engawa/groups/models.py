@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from engawa.models import CreationTime, Model, UuidPrimaryKey
@@ -20,9 +21,9 @@ class Group(Model):
     member_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreationTime]
 
-    @property
+    @hybrid_property
     def is_read_only(self) -> bool:
-        return self.creator_user_id is None
+        return self.creator_user_id == None
 
     def increment_revision(self) -> int:
         """Return the revision for one changed row. The group's row lock must be held."""

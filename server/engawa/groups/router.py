@@ -7,24 +7,23 @@ from engawa.auth.dependencies import CurrentCaller, CurrentUser
 from engawa.dependencies import Context, Database
 from engawa.groups import changes, service, summaries
 from engawa.groups.dependencies import LockedMembership
-from engawa.groups.membership import get_member_profile
 from engawa.groups.schemas import (
+    ChangesQuery,
     CreatorUpdate,
     GroupChanges,
     GroupCreate,
     GroupData,
-    GroupPage,
+    GroupList,
     GroupUpdate,
-    build_group_page,
 )
-from engawa.schemas import Counter
+from engawa.json_queries import RenderedJsonResponse
 
 router = APIRouter(tags=["groups"])
 
 
-@router.get("/groups")
-async def list_groups(db: Database, caller: CurrentCaller) -> GroupPage:
-    return build_group_page(await summaries.list_groups(db, caller.principal_id))
+@router.get("/groups", response_model=GroupList)
+async def list_groups(db: Database, caller: CurrentCaller) -> RenderedJsonResponse:
+    return RenderedJsonResponse(await summaries.render_group_list(db, caller.principal_id))
 
 
 @router.post("/groups")
@@ -62,13 +61,9 @@ async def transfer_creator_role(
     await db.commit()
 
 
-@router.get("/groups/{group_id}/changes")
+@router.get("/groups/{group_id}/changes", response_model=GroupChanges)
 async def list_changes(
-    db: Database,
-    caller: CurrentCaller,
-    group_id: UUID,
-    after_revision: Annotated[Counter, Query(alias="afterRevision")],
-) -> GroupChanges:
-    await db.begin_snapshot()
-    profile = await get_member_profile(db, group_id, caller.principal_id)
-    return await changes.list_changes(db, profile, after_revision)
+    db: Database, caller: CurrentCaller, group_id: UUID, query: Annotated[ChangesQuery, Query()]
+) -> RenderedJsonResponse:
+    text = await changes.render_changes(db, group_id, caller.principal_id, query)
+    return RenderedJsonResponse(text)

@@ -4,13 +4,14 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from engawa.clock import get_current_time
 from engawa.input_limits import LIMITS
 from engawa.meetings.schemas import MeetingData
 from engawa.messages.schemas import MessageData
+from engawa.moderation.schemas import BlockData
 from engawa.profiles.schemas import OwnProfileData, ProfileData
 from engawa.realtime.emitter import ServerEvent
-from engawa.schemas import Page, Schema
+from engawa.receipts.schemas import ReadCount
+from engawa.schemas import Counter, Page, Schema
 from engawa.text import BlankAsNone, NotBlank, SingleLine, Storable, Trimmed
 
 GroupName = Annotated[
@@ -58,8 +59,14 @@ class GroupPage(Page[GroupData]):
     server_time: datetime = Field(description="Clients derive their clock offset from it.")
 
 
-def build_group_page(groups: list[GroupData]) -> GroupPage:
-    return GroupPage(items=groups, has_more=False, server_time=get_current_time())
+class GroupList(GroupPage):
+    blocks: list[BlockData] = Field(description="The items of `GET /blocks`.")
+
+
+class ChangesQuery(Schema):
+    after_revision: Counter
+    first_sequence: Counter = Field(default=0, description="The first message in `readCounts`.")
+    last_sequence: Counter = Field(default=0, description="The last message in `readCounts`.")
 
 
 class GroupChanges(Schema):
@@ -68,6 +75,7 @@ class GroupChanges(Schema):
     profiles: list[ProfileData]
     group: GroupData
     meeting: MeetingData | None
+    read_counts: list[ReadCount]
     has_more: bool
 
 

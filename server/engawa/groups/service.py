@@ -19,7 +19,7 @@ from engawa.groups.schemas import GROUP_UPDATE, GroupCreate, GroupInfo, GroupUpd
 from engawa.invites import service as invite_service
 from engawa.media.deletion import delete_group_media
 from engawa.profiles import service as profile_service
-from engawa.profiles.models import IS_ACTIVE, Profile, ProfileStatus, Role
+from engawa.profiles.models import Profile, ProfileStatus, Role
 from engawa.profiles.schemas import MEMBERSHIP_END, MembershipEnd, MembershipEndReason
 from engawa.settings import Settings
 from engawa.users.models import User
@@ -35,7 +35,7 @@ async def lock_user(db: DatabaseSession, user_id: UUID) -> None:
 
 
 async def check_group_limit(db: DatabaseSession, settings: Settings, user_id: UUID) -> None:
-    statement = select(func.count()).where(Profile.principal_id == user_id, IS_ACTIVE)
+    statement = select(func.count()).where(Profile.principal_id == user_id, Profile.is_active)
     group_count = (await db.scalars(statement)).one()
     if group_count >= settings.max_groups_per_user:
         raise ApiError(
@@ -134,7 +134,9 @@ async def delete_group(db: DatabaseSession, membership: Membership) -> None:
     group = membership.group
     payload = MembershipEnd(group_id=group.id, reason=MembershipEndReason.GROUP_DELETED)
     # Incomplete profiles are included, since the group is in their list.
-    session_ids = await db.scalars(PROFILE_SESSIONS.where(Profile.group_id == group.id, IS_ACTIVE))
+    session_ids = await db.scalars(
+        PROFILE_SESSIONS.where(Profile.group_id == group.id, Profile.is_active)
+    )
     db.queue_event(MEMBERSHIP_END, payload, list(session_ids))
     await end_group_calls(db, group.id)
     await delete_group_media(db, group.id)

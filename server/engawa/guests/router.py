@@ -3,7 +3,7 @@
 from fastapi import APIRouter, Depends, Request, Response
 
 from engawa.dependencies import ClientAddress, Context, Database
-from engawa.groups.schemas import GroupPage, build_group_page
+from engawa.groups.schemas import GroupPage
 from engawa.guests import service
 from engawa.guests.cookies import (
     DeviceCookie,
@@ -20,6 +20,7 @@ from engawa.guests.schemas import (
 )
 from engawa.invites import service as invite_service
 from engawa.invites.schemas import InviteMembership
+from engawa.json_queries import RenderedJsonResponse
 
 router = APIRouter(prefix="/guests", tags=["guests"], dependencies=[Depends(check_same_origin)])
 
@@ -59,11 +60,11 @@ async def create_guest_session(
     return session
 
 
-@router.post("/groups")
+@router.post("/groups", response_model=GroupPage)
 async def list_guest_groups(
     db: Database, cookie: DeviceCookie, body: DeviceCredential
-) -> GroupPage:
-    return build_group_page(await service.list_device_groups(db, cookie, body.device_key))
+) -> RenderedJsonResponse:
+    return RenderedJsonResponse(await service.render_device_groups(db, cookie, body.device_key))
 
 
 @router.post("/membership")

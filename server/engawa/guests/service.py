@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from engawa.auth.models import DeviceSession
@@ -11,16 +11,26 @@ from engawa.clock import get_current_time
 from engawa.database import DatabaseSession
 from engawa.errors import ApiError, ErrorCode
 from engawa.groups.membership import build_membership_error, lock_group
-from engawa.groups.schemas import GroupData
-from engawa.groups.summaries import load_groups
+from engawa.groups.schemas import GroupPage
+from engawa.groups.summaries import build_page_fields
 from engawa.guests.devices import Browser, find_device, link_device, list_key_hashes, record_aliases
 from engawa.guests.models import ConvertedDevice, Guest, GuestDevice
 from engawa.guests.schemas import GuestSession
 from engawa.invites.service import lock_invited_group
+from engawa.json_queries import fetch_json_texts, select_fields, select_json_text
 from engawa.profiles import service as profile_service
 from engawa.profiles.models import Profile, ProfileStatus
 from engawa.profiles.schemas import OwnProfileData
 from engawa.settings import Settings
+
+DEVICE_GUEST_IDS = (
+    select(Guest.id)
+    .join(GuestDevice)
+    .where(GuestDevice.key_hash.in_(bindparam("key_hashes")), Guest.suspended_at.is_(None))
+)
+DEVICE_GROUP_PAGE_TEXT = select_json_text(
+    select_fields(GroupPage, **build_page_fields(Profile.guest_id.in_(DEVICE_GUEST_IDS)))
+)
 
 
 async def get_unsuspended_guest(db: DatabaseSession, profile: Profile) -> Guest:
@@ -123,11 +133,6 @@ async def restore_session(
     return await open_session(db, settings, group_id, browser)
 
 
-async def list_device_groups(db: DatabaseSession, *device_keys: str | None) -> list[GroupData]:
+async def render_device_groups(db: DatabaseSession, *device_keys: str | None) -> str:
     key_hashes = await list_key_hashes(db, *device_keys)
-    guest_ids = (
-        select(Guest.id)
-        .join(GuestDevice)
-        .where(GuestDevice.key_hash.in_(key_hashes), Guest.suspended_at.is_(None))
-    )
-    return await load_groups(db, Profile.guest_id.in_(guest_ids))
+    return (await fetch_json_texts(db, DEVICE_GROUP_PAGE_TEXT, {"key_hashes": key_hashes})).one()

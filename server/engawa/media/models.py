@@ -3,9 +3,12 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from engawa.models import CreationTime, Model, UuidPrimaryKey
+
+MEDIA_URL_PREFIX = "/media/"
 
 
 class AttachmentKind(StrEnum):
@@ -47,13 +50,13 @@ class Attachment(Model):
     conversion_started_at: Mapped[datetime | None]
     conversion_attempt_count: Mapped[int] = mapped_column(default=0)
 
-    @property
+    @hybrid_property
     def url(self) -> str:
-        return f"/media/{self.storage_path}"
+        return MEDIA_URL_PREFIX + self.storage_path
 
-    @property
+    @hybrid_property
     def thumbnail_url(self) -> str:
-        return f"/media/{self.thumbnail_path}"
+        return MEDIA_URL_PREFIX + self.thumbnail_path
 
 
 class FileDeletion(Model):

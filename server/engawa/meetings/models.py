@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import JSON, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from engawa.clock import get_current_time
@@ -40,6 +40,10 @@ class Meeting(Model):
     time_zone: Mapped[str]
     place: Mapped[str | None]
     note: Mapped[str | None]
+    # The answers of current members in their wire form, so that a group list reads no `Rsvp`.
+    member_rsvps: Mapped[list[dict[str, str]]] = mapped_column(
+        JSON, server_default="[]", deferred=True
+    )
     # Unlike `revision`, this does not change with an answer.
     edit_count: Mapped[int] = mapped_column(default=0)
     # NULL when the reminder has been sent, or the meeting was saved too late for one.

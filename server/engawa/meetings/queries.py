@@ -1,34 +1,35 @@
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, literal_column, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import bindparam, select, update
 
-from engawa.database import DatabaseSession, is_in_array
+from engawa.database import DatabaseSession
 from engawa.errors import ApiError, ErrorCode
+from engawa.json_queries import build_json_array, fetch_json_texts, select_fields, select_json_text
 from engawa.meetings.models import Meeting, Rsvp
-from engawa.meetings.schemas import MeetingData
-from engawa.profiles.models import IS_MEMBER, Profile
+from engawa.meetings.schemas import MeetingData, RsvpData
+from engawa.profiles.models import Profile
 
-RSVP_JSON = func.json_build_object("profileId", Rsvp.profile_id, "answer", Rsvp.answer)
-RSVP_ARRAY_JSON = func.json_agg(aggregate_order_by(RSVP_JSON, Rsvp.updated_at))
-MEMBER_RSVPS_JSON = (
-    select(func.coalesce(RSVP_ARRAY_JSON, literal_column("'[]'")))
+MEMBER_RSVPS = (
+    select_fields(RsvpData, Rsvp)
     .join_from(Rsvp, Profile)
-    # Without the group, the planner can choose to scan all profiles for each meeting.
-    .where(Rsvp.meeting_id == Meeting.id, Profile.group_id == Meeting.group_id, IS_MEMBER)
-    .scalar_subquery()
+    # Without the group, the planner can choose to scan all profiles.
+    .where(Rsvp.meeting_id == Meeting.id, Profile.group_id == Meeting.group_id, Profile.is_member)
+    .order_by(Rsvp.updated_at)
+    .correlate(Meeting)
 )
-# Built once and without ORM entities, because every group list runs it.
-MEETINGS_STATEMENT = select(Meeting.__table__, MEMBER_RSVPS_JSON.label("rsvps")).where(
-    is_in_array(Meeting.group_id, "group_ids")
+UPDATE_MEMBER_RSVPS = (
+    update(Meeting)
+    .where(Meeting.group_id == bindparam("changed_group_id"))
+    .values(member_rsvps=build_json_array(MEMBER_RSVPS))
+    .execution_options(synchronize_session=False)
 )
+SELECT_MEETINGS = select_fields(MeetingData, Meeting, rsvps=Meeting.member_rsvps)
+MEETING_TEXT = select_json_text(SELECT_MEETINGS.where(Meeting.group_id == bindparam("group_id")))
 
 
-async def load_meetings(db: DatabaseSession, group_ids: Sequence[UUID]) -> dict[UUID, MeetingData]:
-    """Return the meetings of `group_ids` by group ID, with the answers of current members."""
-    result = await db.execute(MEETINGS_STATEMENT, {"group_ids": group_ids})
-    return {row["group_id"]: MeetingData(**row) for row in result.mappings()}
+async def update_member_rsvps(db: DatabaseSession, group_id: UUID) -> None:
+    """Call this under the group's row lock, after an answer or a membership changes."""
+    await db.execute(UPDATE_MEMBER_RSVPS, {"changed_group_id": group_id})
 
 
 async def find_meeting(db: DatabaseSession, group_id: UUID) -> Meeting | None:
@@ -36,7 +37,7 @@ async def find_meeting(db: DatabaseSession, group_id: UUID) -> Meeting | None:
 
 
 async def load_meeting(db: DatabaseSession, group_id: UUID) -> MeetingData:
-    meeting = (await load_meetings(db, [group_id])).get(group_id)
-    if meeting is None:
+    text = (await fetch_json_texts(db, MEETING_TEXT, {"group_id": group_id})).first()
+    if text is None:
         raise ApiError(ErrorCode.MEETING_NOT_FOUND, f"group {group_id} has no meeting")
-    return meeting
+    return MeetingData.model_validate_json(text)

@@ -3,8 +3,7 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, AwareDatetime, StringConstraints, with_config
-from typing_extensions import TypedDict
+from pydantic import AfterValidator, AwareDatetime, StringConstraints
 
 from engawa.input_limits import LIMITS
 from engawa.meetings.models import RsvpAnswer
@@ -56,9 +55,7 @@ class RsvpUpdate(Schema):
     answer: RsvpAnswer
 
 
-# A group list can hold thousands of these, and a model costs five times more to build.
-@with_config(Schema.model_config | {"use_enum_values": True})
-class RsvpData(TypedDict):
+class RsvpData(Schema):
     profile_id: UUID
     answer: RsvpAnswer
 

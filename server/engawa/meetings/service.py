@@ -16,7 +16,7 @@ from engawa.groups.membership import (
 )
 from engawa.groups.models import Group
 from engawa.meetings.models import Meeting, Rsvp
-from engawa.meetings.queries import find_meeting, load_meeting
+from engawa.meetings.queries import find_meeting, load_meeting, update_member_rsvps
 from engawa.meetings.schemas import (
     MEETING_UPDATE,
     RSVP_SET,
@@ -124,7 +124,7 @@ async def set_rsvp(db: DatabaseSession, principal_id: UUID, request: RsvpUpdate)
         )
     )
     meeting.revision = membership.group.increment_revision()
-    await db.flush()
+    await update_member_rsvps(db, group_id)
     meeting_data = await load_meeting(db, group_id)
     await queue_group_event(db, group_id, RSVP_SET, meeting_data)
     return meeting_data

@@ -31,7 +31,10 @@ class Reaction(Model):
 class Message(Model):
     __tablename__ = "messages"
     __table_args__ = (
-        UniqueConstraint("group_id", "sequence"),
+        # The included columns let an unread count skip the table.
+        UniqueConstraint(
+            "group_id", "sequence", postgresql_include=["sender_profile_id", "deleted_at"]
+        ),
         UniqueConstraint("sender_profile_id", "client_id"),
         Index(None, "group_id", "revision"),
         # Serves the rate limit.

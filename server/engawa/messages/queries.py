@@ -4,15 +4,12 @@ Statements on frequent paths are module constants with bind parameters, because 
 costs more CPU than running it.
 """
 
-from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    JSON,
     ColumnElement,
-    ScalarSelect,
     Select,
     SQLColumnExpression,
     all_,
@@ -24,11 +21,19 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 
-from engawa.database import DatabaseSession, is_in_array
+from engawa.database import DatabaseSession, inline_integer
 from engawa.errors import ApiError, ErrorCode
+from engawa.json_queries import (
+    build_json_array,
+    build_json_object,
+    fetch_json_texts,
+    select_fields,
+    select_json_text,
+)
 from engawa.media.models import Attachment
+from engawa.media.schemas import AttachmentData
 from engawa.messages.models import Message, Reaction
-from engawa.messages.schemas import MessageData
+from engawa.messages.schemas import MessageData, QuoteData, ReactionData
 from engawa.moderation.models import Block
 from engawa.profiles.models import Profile
 from engawa.receipts.models import ReadReceipt
@@ -51,14 +56,14 @@ VISIBLE_MESSAGE_IDS = (
     .order_by(Message.sequence.desc())
     .correlate(Profile)
 )
-LAST_MESSAGE_ID = VISIBLE_MESSAGE_IDS.limit(1).scalar_subquery()
+LAST_MESSAGE_ID = VISIBLE_MESSAGE_IDS.limit(inline_integer(1)).scalar_subquery()
 UNREAD_MESSAGE_IDS = VISIBLE_MESSAGE_IDS.where(
     Message.sequence > Profile.last_read_sequence, Message.sender_profile_id != Profile.id
-).limit(MAX_UNREAD_COUNT)
+).limit(inline_integer(MAX_UNREAD_COUNT))
 UNREAD_COUNT = select(func.count()).select_from(UNREAD_MESSAGE_IDS.subquery()).scalar_subquery()
 
 
-def select_quote_json() -> ScalarSelect[Any]:
+def select_quote() -> Select[Any]:
     quoted = aliased(Message, name="quoted")
     attachment_kinds = (
         select(Attachment.kind)
@@ -66,88 +71,61 @@ def select_quote_json() -> ScalarSelect[Any]:
         .order_by(Attachment.position)
         .scalar_subquery()
     )
-    quote = (
-        select(
-            quoted.id,
-            quoted.sequence,
-            quoted.revision,
-            quoted.sender_profile_id,
-            quoted.body,
-            quoted.deleted_at,
-            func.array(attachment_kinds).label("attachment_kinds"),
-        )
+    return (
+        select_fields(QuoteData, quoted, attachment_kinds=func.array(attachment_kinds))
         .where(quoted.id == Message.reply_to_id)
         .correlate(Message)
-        .subquery("quote")
     )
-    return select(func.to_json(quote.table_valued(), type_=JSON)).scalar_subquery()
 
 
-def select_reactions_json() -> ColumnElement[Any]:
+def select_reactions() -> Select[Any]:
     """Emoji, and the profiles of each, are in the order they were added."""
     profile_ids = func.array_agg(aggregate_order_by(Reaction.profile_id, Reaction.created_at))
-    reactions = (
-        select(func.json_build_object("emoji", Reaction.emoji, "profile_ids", profile_ids))
+    return (
+        select_fields(ReactionData, Reaction, profile_ids=profile_ids)
         .where(Reaction.message_id == Message.id)
         .group_by(Reaction.emoji)
         .order_by(func.min(Reaction.created_at))
+        .correlate(Message)
     )
-    return func.to_json(func.array(reactions.scalar_subquery()), type_=JSON)
 
 
-READ_COUNT = select(func.count()).where(ReadReceipt.message_id == Message.id).scalar_subquery()
-ATTACHMENT_COUNT = select(func.count()).where(Attachment.message_id == Message.id).scalar_subquery()
+def select_attachments() -> Select[Any]:
+    return (
+        select_fields(AttachmentData, Attachment)
+        .where(Attachment.message_id == Message.id)
+        .order_by(Attachment.position)
+        .correlate(Message)
+    )
 
-SELECT_MESSAGES = select(
-    Message.id,
-    Message.group_id,
-    Message.client_id,
-    Message.sequence,
-    Message.revision,
-    Message.sender_profile_id,
-    Message.body,
-    Message.created_at,
-    Message.edited_at,
-    Message.deleted_at,
-    select_quote_json().label("reply_to"),
-    select_reactions_json().label("reactions"),
-    READ_COUNT.label("read_count"),
-    ATTACHMENT_COUNT.label("attachment_count"),
+
+READ_COUNT = (
+    select(func.count())
+    .where(ReadReceipt.message_id == Message.id)
+    .correlate(Message)
+    .scalar_subquery()
 )
-MESSAGE_BY_ID = SELECT_MESSAGES.where(Message.id == bindparam("message_id"))
-ATTACHMENTS_OF_MESSAGES = (
-    select(Attachment)
-    .where(is_in_array(Attachment.message_id, "message_ids"))
-    .order_by(Attachment.position)
-    .execution_options(populate_existing=True)
+SELECT_MESSAGES = select_fields(
+    MessageData,
+    Message,
+    reply_to=build_json_object(select_quote()),
+    attachments=build_json_array(select_attachments()),
+    reactions=build_json_array(select_reactions()),
+    read_count=READ_COUNT,
 )
-
-
-async def load_attachments(
-    db: DatabaseSession, message_ids: Sequence[UUID]
-) -> defaultdict[UUID | None, list[Attachment]]:
-    attachments_by_message = defaultdict(list)
-    if message_ids:
-        for attachment in await db.scalars(ATTACHMENTS_OF_MESSAGES, {"message_ids": message_ids}):
-            attachments_by_message[attachment.message_id].append(attachment)
-    return attachments_by_message
+MESSAGE_TEXT = select_json_text(SELECT_MESSAGES.where(Message.id == bindparam("message_id")))
 
 
 async def load_messages(
-    db: DatabaseSession, statement: Select[Any], parameters: Mapping[str, object]
+    db: DatabaseSession, statement: Select[tuple[str]], parameters: Mapping[str, object]
 ) -> list[MessageData]:
-    """`statement` is `SELECT_MESSAGES` with conditions, an order and a limit."""
-    result = await db.execute(statement, parameters)
-    column_names = list(result.keys())
-    rows = [dict(zip(column_names, row, strict=True)) for row in result]
-    attachments = await load_attachments(db, [row["id"] for row in rows if row["attachment_count"]])
-    return [
-        MessageData.model_validate(row | {"attachments": attachments[row["id"]]}) for row in rows
-    ]
+    """`statement` selects rows of `SELECT_MESSAGES` as JSON text."""
+    texts = await fetch_json_texts(db, statement, parameters)
+    return [MessageData.model_validate_json(text) for text in texts]
 
 
 async def load_message(db: DatabaseSession, message_id: UUID) -> MessageData:
-    [message] = await load_messages(db, MESSAGE_BY_ID, {"message_id": message_id})
+    [message] = await load_messages(db, MESSAGE_TEXT, {"message_id": message_id})
     return message
 
 

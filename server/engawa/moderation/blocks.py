@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -11,6 +11,7 @@ from engawa.database import DatabaseSession
 from engawa.errors import ApiError, ErrorCode
 from engawa.groups.membership import build_membership_error, find_profile, lock_membership
 from engawa.groups.models import Group
+from engawa.json_queries import build_json_object, fetch_json_texts, select_fields, select_json_text
 from engawa.moderation.models import Block
 from engawa.moderation.schemas import BLOCK_UPDATE, BlockData, BlockUpdate
 from engawa.moderation.targets import get_target_profile
@@ -18,27 +19,26 @@ from engawa.profiles.models import Profile
 from engawa.profiles.schemas import ProfileData
 
 BLOCKER = aliased(Profile)
+# Newest first. Former groups are included, since their blocks still stop calls.
 BLOCKS_OF_PRINCIPAL = (
-    select(Profile, Group.name, Block.created_at)
+    select_fields(
+        BlockData,
+        Block,
+        profile=build_json_object(select_fields(ProfileData, Profile).correlate(Profile)),
+        group_name=Group.name,
+    )
+    .join_from(Block, Profile, Profile.id == Block.blocked_profile_id)
     .join(Group, Group.id == Profile.group_id)
-    .join(Block, Block.blocked_profile_id == Profile.id)
     .join(BLOCKER, BLOCKER.id == Block.blocker_profile_id)
     .where(BLOCKER.principal_id == bindparam("principal_id"))
     .order_by(Block.created_at.desc())
 )
+BLOCK_TEXTS = select_json_text(BLOCKS_OF_PRINCIPAL)
 
 
 async def list_blocks(db: DatabaseSession, principal_id: UUID) -> list[BlockData]:
-    """List the newest first. Former groups are included, since their blocks still stop calls."""
-    rows = await db.execute(BLOCKS_OF_PRINCIPAL, {"principal_id": principal_id})
-    return [
-        BlockData(
-            profile=ProfileData.model_validate(profile),
-            group_name=group_name,
-            created_at=created_at,
-        )
-        for profile, group_name, created_at in rows
-    ]
+    texts = await fetch_json_texts(db, BLOCK_TEXTS, {"principal_id": principal_id})
+    return [BlockData.model_validate_json(text) for text in texts]
 
 
 async def queue_block_update(

@@ -12,7 +12,7 @@ from engawa.notifications.gateway import PushContent, PushData, PushKind
 from engawa.notifications.jobs import ChangedCall
 from engawa.notifications.recipients import list_recipients
 from engawa.notifications.texts import TEXTS_BY_LANGUAGE
-from engawa.profiles.models import IS_MEMBER, Profile
+from engawa.profiles.models import Profile
 
 
 def build_call_content(
@@ -37,7 +37,10 @@ async def build_call_pushes(db: DatabaseSession, change: ChangedCall) -> list[Pu
         .join(Profile, Profile.id == Call.caller_profile_id)
         .join(Group, Group.id == Call.group_id)
         .where(
-            Call.id == change.call_id, Call.version == change.version, ~Call.is_blocked, IS_MEMBER
+            Call.id == change.call_id,
+            Call.version == change.version,
+            ~Call.is_blocked,
+            Profile.is_member,
         )
     )
     row = (await db.execute(statement)).tuples().one_or_none()

@@ -11,10 +11,10 @@ from engawa.database import DatabaseSession
 from engawa.languages import Language
 from engawa.messages.queries import UNREAD_COUNT
 from engawa.notifications.models import PushToken
-from engawa.profiles.models import IS_MEMBER, Profile
+from engawa.profiles.models import Profile
 from engawa.users.models import User
 
-IS_UNMUTED_MEMBER = IS_MEMBER & ~Profile.is_muted
+IS_UNMUTED_MEMBER = Profile.is_member & ~Profile.is_muted
 
 
 @dataclass(frozen=True)

@@ -2,9 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, and_, false, text
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, false, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
+from engawa.media.models import MEDIA_URL_PREFIX
 from engawa.models import CreationTime, Model, UuidPrimaryKey
 
 
@@ -56,31 +58,32 @@ class Profile(Model):
     joined_at: Mapped[CreationTime]
     deleted_at: Mapped[datetime | None]
 
-    @property
+    @hybrid_property
     def is_guest(self) -> bool:
-        return self.guest_id is not None
+        return self.guest_id != None
 
-    @property
+    @hybrid_property
     def is_deleted(self) -> bool:
-        return self.deleted_at is not None
+        return self.deleted_at != None
 
-    @property
+    @hybrid_property
+    def is_active(self) -> bool:
+        return self.status == ProfileStatus.ACTIVE
+
+    @hybrid_property
     def is_complete(self) -> bool:
-        return self.name_key is not None
+        return self.name_key != None
+
+    @hybrid_property
+    def is_member(self) -> bool:
+        return self.is_active & self.is_complete
 
     @property
     def is_published(self) -> bool:
         """False until the first setup is complete. Other members must not learn of it earlier."""
         return self.revision > 0
 
-    @property
-    def is_member(self) -> bool:
-        return self.status is ProfileStatus.ACTIVE and self.is_complete
-
-    @property
+    @hybrid_property
     def avatar_url(self) -> str | None:
-        return self.avatar_path and f"/media/{self.avatar_path}"
-
-
-IS_ACTIVE = Profile.status == ProfileStatus.ACTIVE
-IS_MEMBER = and_(IS_ACTIVE, Profile.name_key.is_not(None))
+        # In SQL, the concatenation is NULL for a NULL path.
+        return None if self.avatar_path is None else MEDIA_URL_PREFIX + self.avatar_path

@@ -11,7 +11,8 @@ from engawa.database import DatabaseSession
 from engawa.errors import ApiError, ErrorCode
 from engawa.groups.membership import queue_group_event
 from engawa.groups.models import Group
-from engawa.profiles.models import IS_MEMBER, Profile, ProfileStatus
+from engawa.meetings.queries import update_member_rsvps
+from engawa.profiles.models import Profile, ProfileStatus
 from engawa.profiles.schemas import (
     MEMBERSHIP_END,
     PROFILE_UPDATE,
@@ -36,8 +37,9 @@ async def list_profiles(db: DatabaseSession, group_id: UUID) -> list[ProfileData
 async def publish_profile(db: DatabaseSession, group: Group, profile: Profile) -> None:
     """Record a change that other members can see."""
     profile.revision = group.membership_revision = group.increment_revision()
-    member_count = select(func.count()).where(Profile.group_id == group.id, IS_MEMBER)
+    member_count = select(func.count()).where(Profile.group_id == group.id, Profile.is_member)
     group.member_count = (await db.scalars(member_count)).one()
+    await update_member_rsvps(db, group.id)
     await queue_group_event(db, group.id, PROFILE_UPDATE, ProfileData.model_validate(profile))
 
 
@@ -61,7 +63,7 @@ async def is_name_taken(db: DatabaseSession, profile: Profile, name_key: str) ->
         Profile.group_id == profile.group_id,
         Profile.id != profile.id,
         Profile.name_key == name_key,
-        IS_MEMBER,
+        Profile.is_member,
     )
     return (await db.scalars(select(other_member))).one()
 

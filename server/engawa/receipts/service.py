@@ -3,9 +3,10 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select, update
 
 from engawa.auth.sessions import list_session_ids
-from engawa.database import DatabaseSession
+from engawa.database import DatabaseSession, bind_opaque_integer, inline_integer
 from engawa.groups.models import Group
 from engawa.input_limits import LIMITS
+from engawa.json_queries import select_fields
 from engawa.messages.models import Message
 from engawa.messages.queries import READ_COUNT
 from engawa.profiles.models import Profile
@@ -18,29 +19,30 @@ from engawa.receipts.schemas import (
     ReceiptData,
 )
 
+# A range with more than `receipt_batch_size` messages yields its newest ones.
 READ_COUNTS_IN_RANGE = (
-    select(Message.id, READ_COUNT)
+    select_fields(ReadCount, message_id=Message.id, read_count=READ_COUNT)
     .where(
         Message.group_id == bindparam("group_id"),
-        Message.sequence.between(bindparam("first_sequence"), bindparam("last_sequence")),
+        Message.sequence.between(
+            bind_opaque_integer("first_sequence"), bind_opaque_integer("last_sequence")
+        ),
     )
     .order_by(Message.sequence.desc())
-    .limit(LIMITS.receipt_batch_size)
+    .limit(inline_integer(LIMITS.receipt_batch_size))
 )
 
 
 async def load_read_counts(
     db: DatabaseSession, group_id: UUID, first_sequence: int, last_sequence: int
 ) -> ReadCounts:
-    """A range with more than `receipt_batch_size` messages yields its newest ones."""
     parameters = {
         "group_id": group_id,
         "first_sequence": first_sequence,
         "last_sequence": last_sequence,
     }
     rows = await db.execute(READ_COUNTS_IN_RANGE, parameters)
-    counts = [ReadCount(message_id=message_id, read_count=count) for message_id, count in rows]
-    return ReadCounts(group_id=group_id, counts=counts)
+    return ReadCounts(group_id=group_id, counts=[ReadCount.model_validate(row) for row in rows])
 
 
 async def list_receipts(db: DatabaseSession, message_id: UUID) -> list[ReceiptData]:

@@ -7,6 +7,7 @@ the newest messages first fills the page for such a term without the index.
 from sqlalchemy import BigInteger, Integer, Select, Text, Uuid, bindparam, func, select
 
 from engawa.database import DatabaseSession
+from engawa.json_queries import select_json_text
 from engawa.messages.models import SEARCH_KEYS, Message
 from engawa.messages.queries import SELECT_MESSAGES, build_visibility_condition, load_messages
 from engawa.messages.schemas import MessagePage
@@ -56,12 +57,13 @@ def select_indexed_matches() -> Select[tuple[int]]:
     )
 
 
-RECENT_RESULTS, INDEXED_RESULTS = (
-    SELECT_MESSAGES.where(Message.group_id == GROUP_ID, Message.sequence.in_(sequences)).order_by(
-        Message.sequence.desc()
-    )
-    for sequences in (select_recent_matches(), select_indexed_matches())
-)
+def select_results(sequences: Select[tuple[int]]) -> Select[tuple[str]]:
+    messages = SELECT_MESSAGES.where(Message.group_id == GROUP_ID, Message.sequence.in_(sequences))
+    return select_json_text(messages.order_by(Message.sequence.desc()))
+
+
+RECENT_RESULTS = select_results(select_recent_matches())
+INDEXED_RESULTS = select_results(select_indexed_matches())
 
 
 async def search_messages(db: DatabaseSession, viewer: Profile, query: SearchQuery) -> MessagePage:

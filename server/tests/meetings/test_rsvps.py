@@ -1,6 +1,7 @@
 import asyncio
 
 from tests.support.meetings import save_meeting, set_rsvp, shift_meeting_times
+from tests.support.memberships import leave_group, request_invite_acceptance
 
 
 async def test_guest_answer_reaches_the_creator(creator, guest):
@@ -59,6 +60,24 @@ async def test_non_member_cannot_answer(backend, creator):
 async def test_former_member_is_not_counted(creator, member):
     await set_rsvp(member, await save_meeting(creator))
 
-    await member.http.delete(f"{member.group_path}/profile")
+    await leave_group(member)
 
     assert (await creator.get_json(f"{creator.group_path}/meeting"))["rsvps"] == []
+
+
+async def test_deleted_user_is_not_counted(creator, member):
+    await set_rsvp(member, await save_meeting(creator))
+
+    await member.http.delete("/users/me")
+
+    assert (await creator.get_json(f"{creator.group_path}/meeting"))["rsvps"] == []
+
+
+async def test_rejoining_restores_the_answer(creator, member):
+    await set_rsvp(member, await save_meeting(creator), "maybe")
+    await leave_group(member)
+
+    await request_invite_acceptance(member, creator)
+
+    meeting = await creator.get_json(f"{creator.group_path}/meeting")
+    assert meeting["rsvps"] == [{"profileId": member.profile_id, "answer": "maybe"}]

@@ -1,11 +1,16 @@
-from engawa.groups import changes
+from sqlalchemy import update
+
+from engawa.groups.changes import REVISIONS_PER_PAGE
+from engawa.groups.models import Group
 from tests.support.clients import read_error_code
 from tests.support.memberships import leave_group
-from tests.support.messages import get_bodies, get_revision, request_edit
+from tests.support.messages import get_bodies, get_revision, request_edit, request_receipts
 
 
-async def get_changes(client, after_revision):
-    return await client.get_json(f"{client.group_path}/changes", afterRevision=after_revision)
+async def get_changes(client, after_revision, **params):
+    return await client.get_json(
+        f"{client.group_path}/changes", afterRevision=after_revision, **params
+    )
 
 
 async def test_current_client_gets_only_the_group(creator):
@@ -34,17 +39,33 @@ async def test_changed_profile_is_listed(creator, member):
     assert (profile["id"], profile["status"]) == (member.profile_id, "left")
 
 
-async def test_next_page_starts_after_the_returned_revision(creator, monkeypatch):
-    monkeypatch.setattr(changes, "REVISIONS_PER_PAGE", 2)
+async def test_next_page_starts_after_the_returned_revision(backend, creator):
     revision = await get_revision(creator)
-    for body in "abc":
-        await creator.send_message(body)
+    await creator.send_message("first")
+    skipped_count = REVISIONS_PER_PAGE - 2
+    await backend.execute_statement(update(Group).values(revision=Group.revision + skipped_count))
+    await creator.send_message("last")
+    await creator.send_message("next")
 
     first_page = await get_changes(creator, revision)
     second_page = await get_changes(creator, first_page["revision"])
 
-    assert (get_bodies(first_page["messages"]), first_page["hasMore"]) == (["a", "b"], True)
-    assert (get_bodies(second_page["messages"]), second_page["hasMore"]) == (["c"], False)
+    assert (get_bodies(first_page["messages"]), first_page["hasMore"]) == (["first", "last"], True)
+    assert (get_bodies(second_page["messages"]), second_page["hasMore"]) == (["next"], False)
+
+
+async def test_read_counts_cover_the_requested_range(creator, guest):
+    _, message, latest = [await creator.send_message() for _ in range(3)]
+    await request_receipts(guest, message)
+
+    page = await get_changes(
+        creator,
+        latest["revision"],
+        firstSequence=message["sequence"],
+        lastSequence=message["sequence"],
+    )
+
+    assert page["readCounts"] == [{"messageId": message["id"], "readCount": 1}]
 
 
 async def test_former_member_cannot_read_changes(member):

@@ -22,6 +22,14 @@ async def test_list_covers_every_group_newest_first(backend, member, guest):
     assert await list_blocked_names(member) == [("Victor", "Sunday Runners"), ("Mia", "Go Club")]
 
 
+async def test_group_list_includes_the_blocks(member, guest):
+    await block_profile(member, guest)
+
+    [block] = (await member.get_json("/groups"))["blocks"]
+
+    assert block["profile"]["id"] == guest.profile_id
+
+
 async def test_repeated_block_is_stored_once(member, guest):
     await block_profile(guest, member)
     await block_profile(guest, member)

@@ -107,7 +107,7 @@ async def test_handshakes_beyond_the_pool_size_wait_for_a_connection(backend, cr
 
 async def test_client_that_stops_reading_loses_its_queue_and_its_socket(backend, creator, guest):
     message = MessageData.model_validate(await creator.send_message("😀" * 4000))
-    session_id = decode_token(backend.settings, guest.token)
+    session_id = decode_token(backend.settings.secret_key, guest.token)
     url = backend.url.replace("http", "ws") + "/socket.io/?EIO=4&transport=websocket"
 
     async with connect(url, compression=None, proxy=None) as websocket:

@@ -61,5 +61,5 @@ async def make_group_read_only(backend, group_id):
 
 
 async def revoke_session(backend, client):
-    session_id = decode_token(backend.settings, client.token)
+    session_id = decode_token(backend.settings.secret_key, client.token)
     await backend.execute_statement(delete(DeviceSession).filter_by(id=session_id))
