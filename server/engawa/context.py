@@ -1,5 +1,6 @@
 """What a request, a socket event or a job needs from its process."""
 
+import asyncio
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from functools import partial
@@ -46,6 +47,8 @@ class AppContext:
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.emitter = EventEmitter(settings)
         self.rate_limiter = RateLimiter(settings)
+        # One remuxed video at a time bounds the unsynced data, and leaves a decoder for photos.
+        self.video_lock = asyncio.Lock()
         self._batchers: dict[BatchedOperation[Any], Batcher[Any]] = {}
 
     def open_database(self, *, is_autocommit: bool = False) -> DatabaseSession:

@@ -6,17 +6,19 @@ whole body before it authenticates the caller.
 
 from collections.abc import AsyncGenerator, AsyncIterator
 from contextlib import aclosing, asynccontextmanager
-from typing import BinaryIO
+from typing import BinaryIO, cast
 
+import anyio
+import anyio.to_thread
 from fastapi import Request
-from starlette.datastructures import FormData, UploadFile
-from starlette.formparsers import MultiPartException, MultiPartParser
+from python_multipart.exceptions import FormParserError
 from starlette.requests import ClientDisconnect
 
 from engawa.context import AppContext
-from engawa.errors import ApiError, ErrorCode
 from engawa.media.formats import check_file_size, detect_file_format, detect_format
+from engawa.media.multipart import FilePartParser, build_body_error
 from engawa.media.storage import convert_storage_full_error
+from engawa.media.synced_files import SyncingWriter
 from engawa.profiles.models import Profile
 from engawa.settings import Settings
 
@@ -39,10 +41,6 @@ OPENAPI_FILE_BODY = {
 }
 
 
-def build_body_error(message: str) -> ApiError:
-    return ApiError(ErrorCode.VALIDATION_FAILED, message, {"field": "file"})
-
-
 async def stream_limited_body(request: Request, settings: Settings) -> AsyncGenerator[bytes, None]:
     """Stop as soon as the file proves unsupported or exceeds the size limit of its kind."""
     body_prefix = b""
@@ -57,16 +55,19 @@ async def stream_limited_body(request: Request, settings: Settings) -> AsyncGene
         yield chunk
 
 
-async def parse_form(request: Request, settings: Settings) -> FormData:
-    if not request.headers.get("content-type", "").lower().startswith("multipart/form-data"):
-        raise build_body_error("Content-Type must be multipart/form-data")
+async def write_file_part(request: Request, settings: Settings, file: BinaryIO) -> None:
+    content_type = request.headers.get("content-type", "")
     try:
+        parser = FilePartParser(content_type, SyncingWriter(file).write_data)
         async with aclosing(stream_limited_body(request, settings)) as body:
-            return await MultiPartParser(request.headers, body, max_files=1, max_fields=0).parse()
-    except MultiPartException as error:
-        raise build_body_error(error.message) from error
+            async for chunk in body:
+                await anyio.to_thread.run_sync(parser.parse_chunk, chunk)
+    except FormParserError as error:
+        raise build_body_error("body is not valid multipart data") from error
     except ClientDisconnect as error:
         raise build_body_error("client disconnected before the end of the body") from error
+    if not parser.is_complete:
+        raise build_body_error("body has no complete part named file")
 
 
 @asynccontextmanager
@@ -79,12 +80,9 @@ async def receive_file(
         settings.upload_rate, f"upload:{uploader.principal_id}"
     )
     with convert_storage_full_error():
-        form = await parse_form(request, settings)
-        try:
-            upload = form.get("file")
-            if not isinstance(upload, UploadFile):
-                raise build_body_error("body has no part named file")
-            check_file_size(settings, detect_file_format(upload.file).kind, upload.size or 0)
-            yield upload.file
-        finally:
-            await form.close()
+        async with anyio.TemporaryFile() as temporary_file:
+            file = cast(BinaryIO, temporary_file.wrapped)
+            await write_file_part(request, settings, file)
+            byte_count = file.tell()
+            check_file_size(settings, detect_file_format(file).kind, byte_count)
+            yield file

@@ -7,16 +7,17 @@ from datetime import timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
 
+import anyio.to_thread
 from obstore.exceptions import GenericError
 from obstore.store import LocalStore, ObjectStore, S3Store
 
 from engawa.errors import ApiError, ErrorCode
+from engawa.media.synced_files import copy_file_durably
 from engawa.settings import Settings
 
 READ_CHUNK_BYTES = 256 * 1024
 # A part in flight is held in memory. S3 accepts none smaller than 5 MB.
 S3_PART_BYTES = 5 * 1024 * 1024
-DIRECTORY_PART_BYTES = 1024 * 1024
 MAX_CONCURRENT_PARTS = 2
 
 
@@ -45,10 +46,17 @@ def parse_group_id(storage_path: str) -> UUID:
 
 
 async def put_file(store: ObjectStore, storage_path: str, source_path: Path) -> None:
-    part_bytes = S3_PART_BYTES if isinstance(store, S3Store) else DIRECTORY_PART_BYTES
-    await store.put_async(
-        storage_path, source_path, chunk_size=part_bytes, max_concurrency=MAX_CONCURRENT_PARTS
-    )
+    # obstore does not sync a local file, so a committed row could outlive its content.
+    if isinstance(store, LocalStore):
+        output_path = Path(store.prefix or "/", storage_path)
+        await anyio.to_thread.run_sync(copy_file_durably, source_path, output_path)
+    else:
+        await store.put_async(
+            storage_path,
+            source_path,
+            chunk_size=S3_PART_BYTES,
+            max_concurrency=MAX_CONCURRENT_PARTS,
+        )
 
 
 def download_file(store: ObjectStore, storage_path: str, output_path: Path) -> None:
@@ -59,7 +67,7 @@ def download_file(store: ObjectStore, storage_path: str, output_path: Path) -> N
 def is_storage_full(error: OSError | GenericError) -> bool:
     if isinstance(error, OSError):
         return error.errno in (errno.ENOSPC, errno.EDQUOT)
-    # obstore exposes the operating system's or the S3 server's error code only as text.
+    # obstore exposes the S3 server's error code only as text.
     return "StorageFull" in str(error) or "QuotaExceeded" in str(error)
 
 

@@ -1,3 +1,4 @@
+from contextlib import nullcontext
 from typing import BinaryIO
 
 from engawa.context import AppContext
@@ -16,9 +17,10 @@ PROCESSOR_BY_KIND = {AttachmentKind.PHOTO: process_photo, AttachmentKind.VIDEO: 
 
 async def create_attachment(context: AppContext, uploader: Profile, file: BinaryIO) -> Attachment:
     """Store `file` as an unattached upload, in a transaction of its own."""
-    processor = PROCESSOR_BY_KIND[detect_file_format(file).kind]
+    kind = detect_file_format(file).kind
     async with (
-        process_file(processor, context.settings, file) as media,
+        context.video_lock if kind is AttachmentKind.VIDEO else nullcontext(),
+        process_file(PROCESSOR_BY_KIND[kind], context.settings, file) as media,
         stage_files(context, uploader.group_id, [media.path, media.thumbnail_path]) as staged,
     ):
         db, [storage_path, thumbnail_path] = staged

@@ -208,7 +208,7 @@ async def test_rejected_file_leaves_nothing_behind(backend, creator, tmp_path_fa
     "error",
     [
         OSError(errno.ENOSPC, "No space left on device"),
-        GenericError("Generic LocalFileSystem error: Os { code: 28, kind: StorageFull }"),
+        GenericError("Generic S3 error: <Error><Code>XMinioStorageFull</Code></Error>"),
     ],
 )
 async def test_storage_that_fills_after_one_file_keeps_nothing(
