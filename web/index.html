@@ -17,6 +17,10 @@
     <script type="module" src="/src/main.tsx"></script>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <div class="grid h-dvh animate-delayed-fade place-items-center">
+        <img src="/src/assets/logo.svg" alt="Engawa" width="56" height="56" />
+      </div>
+    </div>
   </body>
 </html>

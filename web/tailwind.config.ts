@@ -5,7 +5,7 @@ import { BREAKPOINTS } from './src/utils/breakpoints';
 
 export default {
   presets: [tailwindPreset],
-  content: ['./src/**/*.{ts,tsx}'],
+  content: ['./index.html', './src/**/*.{ts,tsx}'],
   future: { hoverOnlyWhenSupported: true },
   theme: {
     screens: BREAKPOINTS,

@@ -1,5 +1,7 @@
 """Serves the built web client in WEB_DIRECTORY."""
 
+import re
+from contextlib import suppress
 from http import HTTPStatus
 from pathlib import Path
 
@@ -16,6 +18,8 @@ from engawa.errors import ApiError, ErrorCode
 HASHED_ASSET_PREFIX = "/assets/"
 CACHE_IMMUTABLE = "public, max-age=31536000, immutable"
 CACHE_REVALIDATED = "no-cache"
+# Browsers list their encodings without weights.
+BROTLI_PATTERN = re.compile(r"(^|,)\s*br\s*(,|$)")
 
 
 async def render_app_shell(
@@ -43,7 +47,7 @@ class WebClientFiles(StaticFiles):
 
     async def get_response(self, path: str, scope: Scope) -> Response:
         try:
-            response = await super().get_response(path, scope)
+            response = await self._get_file_response(path, scope)
         except HTTPException:
             if "text/html" not in Headers(scope=scope).get("accept", ""):
                 raise ApiError(ErrorCode.NOT_FOUND, "path matches no route or file") from None
@@ -52,3 +56,12 @@ class WebClientFiles(StaticFiles):
         is_hashed = scope["path"].startswith(HASHED_ASSET_PREFIX)
         response.headers["Cache-Control"] = CACHE_IMMUTABLE if is_hashed else CACHE_REVALIDATED
         return response
+
+    async def _get_file_response(self, path: str, scope: Scope) -> Response:
+        """Prefer the Brotli copy that the build writes beside each script and style sheet."""
+        if BROTLI_PATTERN.search(Headers(scope=scope).get("accept-encoding", "")):
+            with suppress(HTTPException):
+                response = await super().get_response(f"{path}.br", scope)
+                response.headers.update({"Content-Encoding": "br", "Vary": "Accept-Encoding"})
+                return response
+        return await super().get_response(path, scope)

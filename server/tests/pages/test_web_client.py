@@ -22,6 +22,22 @@ async def test_hashed_asset_is_immutable_and_compressed(browser):
     assert response.text.startswith("console.log")
 
 
+@pytest.mark.parametrize(
+    ("accept_encoding", "expected_encoding"),
+    [("gzip, deflate, br, zstd", "br"), ("gzip, deflate", "gzip"), ("gzip, br;q=0", "gzip")],
+)
+async def test_brotli_copy_is_served_when_accepted(
+    backend, browser, accept_encoding, expected_encoding
+):
+    (backend.settings.web_directory / "assets" / "index-abc123.js.br").write_bytes(bytes(1000))
+    headers = {"Accept-Encoding": accept_encoding}
+
+    async with browser.stream("GET", "/assets/index-abc123.js", headers=headers) as response:
+        assert response.headers["content-encoding"] == expected_encoding
+        assert response.headers["content-type"].startswith("text/javascript")
+        assert "Accept-Encoding" in response.headers["vary"]
+
+
 @pytest.mark.parametrize("path", ["/", "/index.html", "/sw.js", "/manifest.webmanifest"])
 async def test_file_without_a_hash_is_revalidated(browser, path):
     assert (await browser.get(path)).headers["cache-control"] == "no-cache"
