@@ -30,6 +30,14 @@ from engawa.realtime.emitter import EventEmitter, ServerEvent
 from engawa.schemas import SchemaT
 from engawa.settings import Settings
 
+PLANNER_SETTINGS = {
+    # Compiling a statement or starting a parallel worker takes longer than any of our queries.
+    "jit": "off",
+    "max_parallel_workers_per_gather": "0",
+    # The default of 4 assumes disk seeks, and scans a table of thousands of rows to join 25.
+    "random_page_cost": "1.1",
+}
+
 
 def build_asyncpg_url(database_url: str) -> URL:
     """Convert a libpq URL. asyncpg names the `sslmode` parameter `ssl`."""
@@ -45,8 +53,7 @@ def create_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         # Keeps message text and tokens out of logged exceptions.
         hide_parameters=True,
-        # Compiling a statement or starting a parallel worker takes longer than any of our queries.
-        connect_args={"server_settings": {"jit": "off", "max_parallel_workers_per_gather": "0"}},
+        connect_args={"server_settings": PLANNER_SETTINGS},
     )
 
 

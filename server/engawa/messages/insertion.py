@@ -10,7 +10,7 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     CTE,
-    Executable,
+    Insert,
     Select,
     SQLColumnExpression,
     Text,
@@ -25,6 +25,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from engawa.auth.models import DeviceSession
+from engawa.driver_statements import DriverStatement
 from engawa.groups.membership import MEMBER_SESSIONS
 from engawa.groups.models import Group
 from engawa.messages.models import Message
@@ -84,7 +85,7 @@ def build_revision_update() -> CTE:
     )
 
 
-def build_message_insert() -> Executable:
+def build_message_insert() -> Insert:
     updated_group = build_revision_update()
     values = {
         "id": func.gen_random_uuid(),
@@ -113,4 +114,4 @@ def build_message_insert() -> Executable:
     )
 
 
-INSERT_MESSAGE = build_message_insert()
+INSERT_MESSAGE = DriverStatement(build_message_insert())

@@ -1,12 +1,12 @@
 """Stores a new message and announces it."""
 
+from contextlib import closing
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.exc import IntegrityError
-from sqlalchemy.ext.asyncio import AsyncConnection
+import asyncpg
+from sqlalchemy import PoolProxiedConnection, select
 
 from engawa.auth.sessions import authenticate_session
 from engawa.clock import get_current_time
@@ -25,6 +25,12 @@ from engawa.notifications.jobs import NOTIFY_NEW_MESSAGES, NewMessages
 from engawa.rate_limits import build_rate_error, parse_rate
 from engawa.search.folding import fold_search_text
 from engawa.settings import Settings
+
+DISCONNECTION_ERRORS = (
+    asyncpg.InterfaceError,
+    asyncpg.OperatorInterventionError,
+    asyncpg.PostgresConnectionError,
+)
 
 
 @dataclass
@@ -62,7 +68,7 @@ async def check_reply_target(db: DatabaseSession, group_id: UUID, reply_to_id: U
 
 
 async def insert_message(
-    connection: AsyncConnection, settings: Settings, session_id: UUID, request: MessageSend
+    connection: PoolProxiedConnection, settings: Settings, session_id: UUID, request: MessageSend
 ) -> InsertedMessage | None:
     """Return the message without its quote and attachments, or None if a condition failed."""
     parameters = build_rate_parameters(settings) | {
@@ -73,36 +79,39 @@ async def insert_message(
         "new_search_text": fold_search_text(request.body),
         "new_reply_to_id": request.reply_to_id,
     }
-    row = (await connection.execute(INSERT_MESSAGE, parameters)).first()
+    row = await INSERT_MESSAGE.fetch_row(connection, parameters)
     if row is None:
         return None
     message = MessageData(
-        id=row.id,
+        id=row["id"],
         group_id=request.group_id,
         client_id=request.client_id,
-        sequence=row.sequence,
-        revision=row.sequence,
-        sender_profile_id=row.sender_profile_id,
+        sequence=row["sequence"],
+        revision=row["sequence"],
+        sender_profile_id=row["sender_profile_id"],
         body=request.body,
         reply_to=None,
         attachments=[],
         reactions=[],
         read_count=0,
-        created_at=row.created_at,
+        created_at=row["created_at"],
         edited_at=None,
         deleted_at=None,
     )
-    return InsertedMessage(message, row.recipient_ids)
+    return InsertedMessage(message, row["recipient_ids"])
 
 
 async def insert_without_transaction(
     context: AppContext, session_id: UUID, request: MessageSend
 ) -> InsertedMessage | None:
     try:
-        async with context.autocommit_engine.connect() as connection:
+        with closing(await context.engine.raw_connection()) as connection:
             return await insert_message(connection, context.settings, session_id, request)
-    except IntegrityError:
+    except asyncpg.UniqueViolationError:
         # A concurrent repeat of `client_id`. ON CONFLICT DO NOTHING would skip a revision.
+        return None
+    except DISCONNECTION_ERRORS:
+        # SQLAlchemy replaces its connections only after it has seen such an error itself.
         return None
 
 
@@ -128,7 +137,8 @@ async def send_in_transaction(
     if request.reply_to_id:
         await check_reply_target(db, request.group_id, request.reply_to_id)
 
-    inserted = await insert_message(await db.connection(), context.settings, session_id, request)
+    connection = await (await db.connection()).get_raw_connection()
+    inserted = await insert_message(connection, context.settings, session_id, request)
     # The session is the only condition that the group's row lock does not protect.
     if inserted is None:
         raise ApiError(ErrorCode.AUTHENTICATION_REQUIRED, "session was revoked during the send")

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from engawa.database import DatabaseSession
+from engawa.database import DatabaseSession, is_in_array
 from engawa.groups.models import Group
 from engawa.languages import Language
 from engawa.media.models import Attachment, AttachmentKind
@@ -46,18 +46,22 @@ async def load_previews(db: DatabaseSession, message_ids: list[UUID]) -> dict[UU
         )
         .join(Group, Group.id == Message.group_id)
         .join(Profile, Profile.id == Message.sender_profile_id)
-        .where(Message.id.in_(message_ids), Profile.display_name.is_not(None))
+        .where(is_in_array(Message.id, "message_ids"), Profile.display_name.is_not(None))
     )
-    return {row.id: MessagePreview.model_validate(row) for row in await db.execute(statement)}
+    rows = await db.execute(statement, {"message_ids": message_ids})
+    return {row.id: MessagePreview.model_validate(row) for row in rows}
 
 
-async def load_latest_unread_ids(db: DatabaseSession, message_ids: list[UUID]) -> dict[UUID, UUID]:
+async def load_latest_unread_ids(
+    db: DatabaseSession, profile_ids: list[UUID], message_ids: list[UUID]
+) -> dict[UUID, UUID]:
     """Map each profile ID to the newest of `message_ids` that is unread for that profile."""
     statement = (
         select(Profile.id, Message.id)
         .join(Message, Message.group_id == Profile.group_id)
         .where(
-            Message.id.in_(message_ids),
+            is_in_array(Profile.id, "profile_ids"),
+            is_in_array(Message.id, "message_ids"),
             Message.sequence > Profile.last_read_sequence,
             Message.sender_profile_id != Profile.id,
             build_visibility_condition(Profile.id),
@@ -65,7 +69,8 @@ async def load_latest_unread_ids(db: DatabaseSession, message_ids: list[UUID]) -
         .distinct(Profile.id)
         .order_by(Profile.id, Message.sequence.desc())
     )
-    return dict((await db.execute(statement)).tuples().all())
+    rows = await db.execute(statement, {"profile_ids": profile_ids, "message_ids": message_ids})
+    return dict(rows.tuples().all())
 
 
 def build_message_content(message: MessagePreview, language: Language) -> PushContent:
@@ -83,10 +88,12 @@ def build_message_content(message: MessagePreview, language: Language) -> PushCo
 
 async def build_message_pushes(db: DatabaseSession, message_ids: list[UUID]) -> list[Push]:
     previews = await load_previews(db, message_ids)
-    message_id_by_profile = await load_latest_unread_ids(db, list(previews))
     group_ids = {preview.group_id for preview in previews.values()}
+    recipients = await list_recipients(db, Profile.group_id.in_(group_ids))
+    profile_ids = [recipient.profile_id for recipient in recipients]
+    message_id_by_profile = await load_latest_unread_ids(db, profile_ids, list(previews))
     return [
         Push(recipient, build_message_content(previews[message_id], recipient.language), message_id)
-        for recipient in await list_recipients(db, Profile.group_id.in_(group_ids))
+        for recipient in recipients
         if (message_id := message_id_by_profile.get(recipient.profile_id))
     ]

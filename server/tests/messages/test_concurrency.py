@@ -4,12 +4,15 @@ from uuid import UUID, uuid4
 
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
+from sqlalchemy import text
 
 from engawa.groups.membership import lock_group
 from engawa.profiles.models import ProfileStatus
 from engawa.profiles.service import end_membership, get_profile
 from tests.support.memberships import wait_for_blocked_request
 from tests.support.messages import (
+    get_bodies,
+    list_messages,
     request_deletion,
     request_edit,
     request_reaction,
@@ -78,3 +81,21 @@ async def test_concurrent_changes_announce_each_revision_once(creator, guest, st
     revisions = [event["revision"] for events in socket.events.values() for event in events]
     socket.events.clear()
     assert sorted(revisions) == list(range(message["revision"], last_revision + 1))
+
+
+async def test_send_succeeds_after_postgresql_closed_its_connection(backend, creator):
+    await creator.send_message("before")
+    async with backend.context.engine.connect() as connection:
+        await connection.execute(
+            text(
+                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+                "WHERE datname = current_database() AND pid != pg_backend_pid()"
+            )
+        )
+    client_id = str(uuid4())
+
+    # The first attempt can fail. The outbox makes three.
+    await request_send(creator, "after", clientId=client_id)
+    await request_send(creator, "after", clientId=client_id)
+
+    assert get_bodies(await list_messages(creator)) == ["before", "after"]
