@@ -6,9 +6,8 @@ whole body before it authenticates the caller.
 
 from collections.abc import AsyncGenerator, AsyncIterator
 from contextlib import aclosing, asynccontextmanager
-from typing import BinaryIO, cast
+from typing import BinaryIO
 
-import anyio
 import anyio.to_thread
 from fastapi import Request
 from python_multipart.exceptions import FormParserError
@@ -18,7 +17,7 @@ from engawa.context import AppContext
 from engawa.media.formats import check_file_size, detect_file_format, detect_format
 from engawa.media.multipart import FilePartParser, build_body_error
 from engawa.media.storage import convert_storage_full_error
-from engawa.media.synced_files import SyncingWriter
+from engawa.media.synced_files import SyncingWriter, open_temporary_file
 from engawa.profiles.models import Profile
 from engawa.settings import Settings
 
@@ -80,8 +79,7 @@ async def receive_file(
         settings.upload_rate, f"upload:{uploader.principal_id}"
     )
     with convert_storage_full_error():
-        async with anyio.TemporaryFile() as temporary_file:
-            file = cast(BinaryIO, temporary_file.wrapped)
+        async with open_temporary_file() as file:
             await write_file_part(request, settings, file)
             byte_count = file.tell()
             check_file_size(settings, detect_file_format(file).kind, byte_count)

@@ -5,10 +5,20 @@ on that disk.
 """
 
 import os
+import sys
+import threading
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from pathlib import Path
+from tempfile import TemporaryFile
 from typing import BinaryIO
 
+import anyio.to_thread
+
 CHUNK_BYTES = 1024 * 1024
+
+# With one sync at a time, a commit waits for at most one chunk.
+sync_lock = threading.Lock()
 
 
 class SyncingWriter:
@@ -25,8 +35,28 @@ class SyncingWriter:
 
     def sync_file(self) -> None:
         self._file.flush()
-        os.fsync(self._file.fileno())
+        with sync_lock:
+            os.fsync(self._file.fileno())
+        if sys.platform == "linux":
+            # Cached videos would evict PostgreSQL's pages.
+            os.posix_fadvise(self._file.fileno(), 0, 0, os.POSIX_FADV_DONTNEED)
         self._unsynced_byte_count = 0
+
+
+def truncate_in_chunks(file: BinaryIO) -> None:
+    """Freeing all of a video's blocks at once stalls a disk that discards them."""
+    for size in reversed(range(0, file.seek(0, os.SEEK_END), CHUNK_BYTES)):
+        with sync_lock:
+            file.truncate(size)
+
+
+@asynccontextmanager
+async def open_temporary_file() -> AsyncIterator[BinaryIO]:
+    with TemporaryFile() as file:
+        try:
+            yield file
+        finally:
+            await anyio.to_thread.run_sync(truncate_in_chunks, file)
 
 
 def sync_directory(directory: Path) -> None:
