@@ -6,6 +6,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { withAppLinks } from './plugins/withAppLinks';
+import { withCurrentIntent } from './plugins/withCurrentIntent';
 import { withMicrophoneService } from './plugins/withMicrophoneService';
 import { withPermissionPrompts } from './plugins/withPermissionPrompts';
 import { apiUrl } from './src/services/apiUrl';
@@ -76,6 +77,9 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withAppLinks(withMicrophoneService(withPermissionPrompts(config)), {
-  host: new URL(apiUrl).hostname,
-});
+export default withAppLinks(
+  withCurrentIntent(withMicrophoneService(withPermissionPrompts(config))),
+  {
+    host: new URL(apiUrl).hostname,
+  },
+);
