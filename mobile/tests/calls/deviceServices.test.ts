@@ -1,24 +1,11 @@
 // Runs each library's own JavaScript, and replaces only its native module.
-import { AppRegistry, NativeModules, PermissionsAndroid, Platform, Vibration } from 'react-native';
+import { AppRegistry, PermissionsAndroid, Platform, Vibration } from 'react-native';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import type { CallServices } from '@/services/call/types';
 
-/** Returns an object whose every property is a Jest mock function. */
-function createNativeModule(): Record<string, jest.Mock> {
-  return new Proxy<Record<string, jest.Mock>>(
-    {},
-    { get: (methods, name: string) => (methods[name] ??= jest.fn()) },
-  );
-}
+import { InCallManager, RNBackgroundActions, WebRTCModule } from '../support/nativeCallModules';
 
-const InCallManager = createNativeModule();
-const RNBackgroundActions = createNativeModule();
-const WebRTCModule = createNativeModule();
-Object.assign(NativeModules, { InCallManager, RNBackgroundActions, WebRTCModule });
-jest.mock('react-native-webrtc/lib/commonjs/Logger');
-
-// The libraries read their native modules when they load.
 const { callAudio, foregroundService, webRtc }: CallServices = jest.requireActual(
   '@/services/call/deviceCallServices',
 ).deviceCallServices;
