@@ -4,7 +4,7 @@ import { RSVP_ANSWERS } from '@engawa/core/meetings/attendance';
 import type { RsvpState } from '@engawa/core/meetings/useRsvp';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { InlineAlert } from '@/components/feedback/InlineAlert';
 import { AppPressable, getHitSlop } from '@/components/ui/AppPressable';
@@ -14,11 +14,17 @@ import { SelectionScaleView } from '@/components/ui/SelectionScaleView';
 import { playHaptic } from '@/utils/haptics';
 
 const OPTION_HEIGHT = 40;
+/** From this window width at the default text size, every label fits in a third of the row. */
+const MIN_WIDTH_FOR_EQUAL_OPTIONS = 375;
+const EQUAL_OPTION_STYLE = { flex: 1 };
 // A long label widens its option, and large text wraps the row.
-const OPTION_STYLE = { flexGrow: 1, minWidth: '25%' } as const;
+const FITTED_OPTION_STYLE = { flexGrow: 1, minWidth: '25%' } as const;
 
 function RsvpOption({ answer, rsvp }: { answer: RsvpAnswer; rsvp: RsvpState }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const style =
+    width / fontScale >= MIN_WIDTH_FOR_EQUAL_OPTIONS ? EQUAL_OPTION_STYLE : FITTED_OPTION_STYLE;
   const isSelected = rsvp.answer === answer;
   const selectedClassName =
     answer === 'going' ? 'bg-positiveFill' : 'border border-controlOutline bg-inverseContainer';
@@ -31,7 +37,7 @@ function RsvpOption({ answer, rsvp }: { answer: RsvpAnswer; rsvp: RsvpState }) {
   }
 
   return (
-    <SelectionScaleView isSelected={isSelected} style={OPTION_STYLE}>
+    <SelectionScaleView isSelected={isSelected} style={style}>
       <AppPressable
         role="radio"
         aria-checked={isSelected}

@@ -15,7 +15,10 @@ const KEYBOARD_STYLES = {
   container: { shadowOpacity: 0, elevation: 0 },
   // The library's own tabs are 28 points wide and take no accessibility label.
   category: { container: { display: 'none' } },
+  // Large text would clip an emoji to its cell, and only the selected ones take a style.
+  emoji: { selected: { marginHorizontal: -28, backgroundColor: 'transparent' } },
 } as const;
+const EMOJI_NAMES = emojisByCategory.flatMap(({ data }) => data.map(({ name }) => name));
 
 // The library has no Chinese translation of its own.
 function buildCategoryNames(t: TFunction) {
@@ -66,6 +69,7 @@ export function EmojiPanel({ isOpen, onSelect, onClose }: EmojiPanelProps) {
           disableSafeArea
           enableCategoryChangeGesture={false}
           emojisByCategory={emojisByCategory.filter(({ title }) => title === category)}
+          selectedEmojis={EMOJI_NAMES}
           categoryPosition="bottom"
           translation={buildCategoryNames(t)}
           theme={buildKeyboardTheme(colors)}
