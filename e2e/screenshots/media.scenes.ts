@@ -1,3 +1,6 @@
+import { truncate } from 'node:fs/promises';
+
+import { LIMITS } from '@engawa/core/api/limits.generated';
 import { createGroup, type Member, type User } from '@engawa/test-support/clients';
 import { generatePortraitVideo } from '@engawa/test-support/media';
 import type { Page } from '@playwright/test';
@@ -95,6 +98,15 @@ for (const isApp of [true, false]) {
     await attachFiles(page, t, Array<string>(8).fill(cat));
     await getButton(page, t('media.draft.remove.photo', { position: 10 })).waitFor();
     await capture(page, `${prefix}-too-many`);
+  });
+
+  clientScene(`${prefix}: video too large`, async ({ openGroup, server, t, capture }) => {
+    const video = await generatePortraitVideo();
+    await truncate(video, LIMITS.videoBytes + 1);
+    const page = await openGroup(await createGroup(server));
+    await attachFiles(page, t, [video]);
+    await page.getByText(t('media.rejection.videoTooLarge')).waitFor();
+    await capture(page, `${prefix}-video-too-large`);
   });
 
   clientScene(`${prefix}: list states`, async ({ openGroup, server, t, capture }) => {

@@ -33,17 +33,19 @@ test("the app's viewer moves by a swipe", async ({ openApp, server }) => {
   const app = await openApp(ken.email, { viewport: PHONE_VIEWPORT });
   await openChat(app);
   await app.getByRole('button', { name: 'Photo 1 of 2' }).click();
-  await app.getByRole('img', { name: 'Photo 1 of 2' }).hover();
+  const gallery = app.getByRole('img', { name: 'Photo 1 of 2' });
+  await gallery.hover();
+  // The gallery cannot scroll until it has measured itself, which moves the second page aside.
+  await expect
+    .poll(async () => (await gallery.locator('img').last().boundingBox())?.x)
+    .toBeGreaterThan(PHONE_VIEWPORT.width);
 
-  // Nothing in the DOM shows when the gallery is ready for a gesture.
-  await expect(async () => {
-    await app.mouse.move(340, 400);
-    await app.mouse.down();
-    await app.mouse.move(40, 400, { steps: 10 });
-    await app.mouse.up();
+  await app.mouse.move(340, 400);
+  await app.mouse.down();
+  await app.mouse.move(40, 400, { steps: 10 });
+  await app.mouse.up();
 
-    await expect(app.getByText('2 of 2')).toBeVisible({ timeout: 3000 });
-  }).toPass({ timeout: 20_000 });
+  await expect(app.getByText('2 of 2')).toBeVisible();
 });
 
 test('the viewer works by keyboard and returns the focus', async ({ page, server }) => {
