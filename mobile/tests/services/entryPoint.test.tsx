@@ -8,9 +8,9 @@ import '../../index';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
-  isRunningInExpoGo: () => false,
   registerRootComponent: jest.fn(),
 }));
+jest.mock('expo-notifications', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-documents/viewer', () => ({}));
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }));
