@@ -35,11 +35,7 @@ export function SignInScreen() {
         <View className="grow justify-between gap-4 px-6 py-4">
           <View className="gap-2.5">
             <SignInBrandRow />
-            <AppText
-              role="heading"
-              variant={isShortScreen ? 'headlineSmall' : 'headlineLarge'}
-              maxFontSizeMultiplier={1.5}
-            >
+            <AppText role="heading" variant={isShortScreen ? 'headlineSmall' : 'headlineLarge'}>
               {t('signIn.welcome.title')}
             </AppText>
             {!errorText && !noticeKind && (

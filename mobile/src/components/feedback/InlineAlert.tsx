@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppPressable, getHitSlop } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +10,9 @@ import { type Tone, TONE_COLORS } from '@/theme/tones';
 import { useThemeColors } from '@/theme/useThemeColors';
 
 const ACTION_HEIGHT = 40;
+/** With less room for the text, the action moves below it. */
+const MIN_TEXT_WIDTH = 160;
+const MAX_RESERVED_WIDTH_RATIO = 0.6;
 
 interface InlineAlertProps {
   title?: string;
@@ -30,6 +33,8 @@ export function InlineAlert({
   className = '',
 }: InlineAlertProps) {
   const colors = useThemeColors();
+  const { fontScale, width } = useWindowDimensions();
+  const minTextWidth = Math.min(MIN_TEXT_WIDTH * fontScale, width * MAX_RESERVED_WIDTH_RATIO);
   const { container, foreground } = TONE_COLORS[tone];
   const isError = tone === 'error';
   useAnnouncement(isError ? [title, message].filter(Boolean).join('\n') : undefined);
@@ -44,7 +49,8 @@ export function InlineAlert({
         <View
           accessible
           role={isError ? 'alert' : undefined}
-          className={`flex-1 ${action ? 'min-w-[160px]' : ''}`}
+          className="flex-1"
+          style={action && { minWidth: minTextWidth }}
         >
           {title ? (
             <AppText

@@ -15,7 +15,7 @@ import { playHaptic } from '@/utils/haptics';
 
 const OPTION_HEIGHT = 40;
 /** From this window width at the default text size, every label fits in a third of the row. */
-const MIN_WIDTH_FOR_EQUAL_OPTIONS = 375;
+const MIN_WIDTH_FOR_EQUAL_OPTIONS = 390;
 const EQUAL_OPTION_STYLE = { flex: 1 };
 // A long label widens its option, and large text wraps the row.
 const FITTED_OPTION_STYLE = { flexGrow: 1, minWidth: '25%' } as const;

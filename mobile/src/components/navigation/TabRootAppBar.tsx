@@ -13,7 +13,7 @@ export function TabRootAppBar({ title, actions }: { title: string; actions?: Rea
         <AppText
           role="heading"
           variant="headlineLarge"
-          maxFontSizeMultiplier={1.5}
+
           className="flex-1"
         >
           {title}

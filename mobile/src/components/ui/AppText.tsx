@@ -6,6 +6,8 @@ import { Text, type TextProps } from 'react-native';
 import { useThemeColors } from '@/theme/useThemeColors';
 
 const FONT_WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
+/** A larger headline would break inside its words. */
+const MAX_HEADLINE_SCALE = 1.5;
 
 interface AppTextProps extends TextProps {
   variant?: TypeVariant;
@@ -31,6 +33,7 @@ export function AppText({
       lang={language}
       accessibilityLanguage={language}
       lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={variant.startsWith('headline') ? MAX_HEADLINE_SCALE : undefined}
       style={[{ ...typeStyle, fontWeight, color: colors[color] }, style]}
       {...textProps}
     />
