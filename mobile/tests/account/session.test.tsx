@@ -189,7 +189,7 @@ describe('account deletion', () => {
     proxy.setMode('offline');
     await renderApp(await signInUser(getServer()), services);
     await confirmSetting('Delete account');
-    await screen.findByText(/Couldn’t connect/);
+    await screen.findByText(/Engawa can’t be reached/);
     proxy.setMode('online');
 
     await pressButton('Delete account');

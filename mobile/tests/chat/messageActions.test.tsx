@@ -102,7 +102,7 @@ describe('replies and reactions', () => {
     await openMessageMenu(QUESTION);
     await pressButton('React with 👍');
 
-    expect(await screen.findByText(/Couldn’t connect/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Engawa can’t be reached/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('👍, 1 person')).toBeNull();
   });
 });

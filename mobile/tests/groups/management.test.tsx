@@ -140,7 +140,7 @@ describe('Group details', () => {
     await pressButton('Delete group');
     proxy.setMode('offline');
     await confirmDialog('Delete Go Club?', 'Delete group');
-    await screen.findByText(/Couldn’t connect/);
+    await screen.findByText(/Engawa can’t be reached/);
 
     proxy.setMode('online');
     await confirmDialog('Delete Go Club?', 'Delete group');

@@ -95,7 +95,7 @@ describe('meeting screen', () => {
   });
 
   test.each([
-    [/Couldn’t connect/, new RequestError('network_error')],
+    [/Engawa can’t be reached/, new RequestError('network_error')],
     [/Install a calendar app/, new Error('no activity handles the intent')],
   ])('a failed Add to calendar says %s', async (expectedText, error) => {
     const { services } = await openMeeting(await createGroupWithMeeting());

@@ -219,7 +219,7 @@ describe('mute switch', () => {
 
     await userEvent.press(getSwitch());
 
-    expect(await screen.findByText(/Couldn’t connect/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Engawa can’t be reached/)).toBeOnTheScreen();
     expect(getSwitch()).not.toBeChecked();
   });
 });

@@ -76,7 +76,7 @@ test('a failed removal is explained and can be retried', async () => {
   await pressButton(/Remove member/);
   failNextRequest('/remove');
   await pressButton('Remove member');
-  await screen.findByText(/Couldn’t connect/);
+  await screen.findByText(/Engawa can’t be reached/);
 
   await pressButton('Remove member');
 

@@ -126,7 +126,7 @@ describe('Blocked users in Settings', () => {
   test('keeps the user when the unblock fails', async () => {
     await unblockOnlyUser({ isFailing: true });
 
-    await screen.findByText(/Couldn’t connect/);
+    await screen.findByText(/Engawa can’t be reached/);
     expect(screen.getByRole('button', { name: 'Unblock Sam' })).toBeEnabled();
   });
 });
