@@ -18,6 +18,8 @@ from engawa.profiles.models import Profile
 from engawa.schemas import Schema
 from engawa.text import is_blank
 
+IS_NEW_MESSAGE = is_in_array(Message.id, "message_ids")
+
 
 class MessagePreview(Schema):
     id: UUID
@@ -46,7 +48,7 @@ async def load_previews(db: DatabaseSession, message_ids: list[UUID]) -> dict[UU
         )
         .join(Group, Group.id == Message.group_id)
         .join(Profile, Profile.id == Message.sender_profile_id)
-        .where(is_in_array(Message.id, "message_ids"), Profile.display_name.is_not(None))
+        .where(IS_NEW_MESSAGE, Profile.display_name.is_not(None))
     )
     rows = await db.execute(statement, {"message_ids": message_ids})
     return {row.id: MessagePreview.model_validate(row) for row in rows}
@@ -61,7 +63,7 @@ async def load_latest_unread_ids(
         .join(Message, Message.group_id == Profile.group_id)
         .where(
             is_in_array(Profile.id, "profile_ids"),
-            is_in_array(Message.id, "message_ids"),
+            IS_NEW_MESSAGE,
             Message.sequence > Profile.last_read_sequence,
             Message.sender_profile_id != Profile.id,
             build_visibility_condition(Profile.id),
@@ -87,13 +89,13 @@ def build_message_content(message: MessagePreview, language: Language) -> PushCo
 
 
 async def build_message_pushes(db: DatabaseSession, message_ids: list[UUID]) -> list[Push]:
-    previews = await load_previews(db, message_ids)
-    group_ids = {preview.group_id for preview in previews.values()}
+    group_ids = select(Message.group_id).where(IS_NEW_MESSAGE.params(message_ids=message_ids))
     recipients = await list_recipients(db, Profile.group_id.in_(group_ids))
     profile_ids = [recipient.profile_id for recipient in recipients]
-    message_id_by_profile = await load_latest_unread_ids(db, profile_ids, list(previews))
+    message_id_by_profile = await load_latest_unread_ids(db, profile_ids, message_ids)
+    previews = await load_previews(db, list(set(message_id_by_profile.values())))
     return [
         Push(recipient, build_message_content(previews[message_id], recipient.language), message_id)
         for recipient in recipients
-        if (message_id := message_id_by_profile.get(recipient.profile_id))
+        if (message_id := message_id_by_profile.get(recipient.profile_id)) in previews
     ]
