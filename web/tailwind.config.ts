@@ -12,7 +12,15 @@ export default {
     extend: {
       // `system-ui` is omitted: it takes Han glyphs from the system language instead of `lang`.
       fontFamily: {
-        sans: ['-apple-system', 'BlinkMacSystemFont', 'Segoe UI', 'Inter', 'Roboto', 'sans-serif'],
+        sans: [
+          '-apple-system',
+          'BlinkMacSystemFont',
+          'Segoe UI',
+          'Inter',
+          'Roboto',
+          'ColorEmoji',
+          'sans-serif',
+        ],
       },
       maxWidth: { form: '420px' },
       borderColor: { DEFAULT: 'var(--separatorLine)' },

@@ -5,7 +5,7 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 /* Inter stands in for the phone's system font. */
-#root :is([lang], input, textarea) {
+#root :is([dir]:not([style*='font-family']), input, textarea) {
   font-family: Inter, 'Noto Color Emoji', system-ui, sans-serif;
 }
 

@@ -2,6 +2,13 @@
 @tailwind components;
 @tailwind utilities;
 
+/* On Linux, the `sans-serif` font can have monochrome forms of these emoji. */
+@font-face {
+  font-family: ColorEmoji;
+  src: local('Noto Color Emoji');
+  unicode-range: U+1F300-1F64F;
+}
+
 @layer base {
   :root {
     --pop-scale: 0.95;
