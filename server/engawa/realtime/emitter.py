@@ -15,7 +15,8 @@ from engawa.realtime.send_queue import SendQueue
 from engawa.schemas import SchemaT
 from engawa.settings import Settings
 
-RELAY_INTERVAL_SECONDS = 0.01
+# The longest that an event waits for its batch. Larger batches wake each socket less often.
+RELAY_INTERVAL_SECONDS = 0.03
 
 
 @dataclass(frozen=True)
