@@ -1,13 +1,7 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { AppError } from '../api/errors';
-import {
-  api,
-  type HistoryPage,
-  type MessageData,
-  type ProfileData,
-  type ReadCount,
-} from '../api/generated';
+import type { HistoryPage, MessageData, ProfileData, ReadCount } from '../api/generated';
 import { getServerEventAction } from '../realtime/events';
 import {
   acknowledgeMessage,
